@@ -1,0 +1,42 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
+
+export type ToastType = 'success' | 'error';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+const DURATIONS_MS = { success: 2_500, error: 5_000, withAction: 8_000 };
+
+let activeToast: ToastShowParams | null = null;
+
+function showToast(type: ToastType, message: string, action?: ToastAction): void {
+  activeToast = {
+    type,
+    text1: message,
+    props: { action },
+    visibilityTime: action ? DURATIONS_MS.withAction : DURATIONS_MS[type],
+    onHide: () => {
+      activeToast = null;
+    },
+  };
+  Toast.show(activeToast);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message: string, action?: ToastAction): void {
+  showToast('success', message, action);
+}
+
+export function showErrorToast(message: string, action?: ToastAction): void {
+  showToast('error', message, action);
+}
+
+/** Shows the active toast, if any, in the topmost mounted `ToastHost`. */
+export function restoreActiveToast(): void {
+  if (activeToast) {
+    Toast.show(activeToast);
+  }
+}

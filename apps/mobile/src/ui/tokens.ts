@@ -1,0 +1,10 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = { chip: 12, photo: 12, button: 16, card: 18, sheet: 28, full: 999 } as const;
+
+export const SCREEN_MARGIN = 16;
+export const CONTROL_HEIGHT = 52;
+export const MIN_TOUCH_SIZE = 44;
+export const READABLE_WIDTH = 640;
+
+export const FLOATING_SHADOW = '0 6px 18px rgba(0, 0, 0, 0.16)';

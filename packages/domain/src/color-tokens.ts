@@ -1,0 +1,51 @@
+/** Shared by the app, the receipt image, emails and web pages. */
+export const LIGHT_COLORS = {
+  background: '#F5F4F1',
+  surface: '#FFFFFF',
+  fill: '#ECEAE5',
+  border: '#E3E0DA',
+  text: '#1A1815',
+  textMuted: '#67625A',
+  primary: '#1A1815',
+  onPrimary: '#FFFFFF',
+  onPrimaryMuted: '#C9C5BE',
+  accent: '#FFD466',
+  onAccent: '#1A1815',
+  accentSubtle: '#FFF3D1',
+  info: '#1F55C0',
+  infoSubtle: '#E6EEFD',
+  success: '#136C3F',
+  successSubtle: '#DFF4E7',
+  warning: '#8A5200',
+  warningSubtle: '#FDEFD3',
+  danger: '#B3261E',
+  dangerSubtle: '#FCE8E5',
+  scrim: '#00000080',
+};
+
+export type ColorTokens = typeof LIGHT_COLORS;
+export type ColorName = keyof ColorTokens;
+
+export const DARK_COLORS: ColorTokens = {
+  background: '#121110',
+  surface: '#1E1C1A',
+  fill: '#2B2926',
+  border: '#33302C',
+  text: '#F5F3EF',
+  textMuted: '#A8A298',
+  primary: '#FFD466',
+  onPrimary: '#1A1815',
+  onPrimaryMuted: '#5A4D2C',
+  accent: '#FFD466',
+  onAccent: '#1A1815',
+  accentSubtle: '#3A3016',
+  info: '#9DBDFF',
+  infoSubtle: '#1B2A47',
+  success: '#7FD9A4',
+  successSubtle: '#15321F',
+  warning: '#F5C169',
+  warningSubtle: '#3B2B0E',
+  danger: '#FF9F94',
+  dangerSubtle: '#431C18',
+  scrim: '#000000A6',
+};

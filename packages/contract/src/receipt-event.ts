@@ -1,0 +1,49 @@
+import { PAYMENT_METHODS } from '@shoe-repair/domain/payment';
+import { z } from 'zod';
+import { amountSchema, idSchema, timestampSchema } from './field-schemas.ts';
+
+export const messageKindSchema = z.enum(['receipt', 'ready']);
+export const messageChannelSchema = z.enum(['shareSheet', 'whatsApp', 'sms']);
+
+const editedFieldSchema = z.enum(['orderDate', 'pickupDate', 'notes', 'items']);
+export type EditedField = z.output<typeof editedFieldSchema>;
+
+const paymentFields = { amount: amountSchema, method: z.enum(PAYMENT_METHODS) };
+
+/** Stored as JSON. It holds no free text, so that history never contains personal data. */
+const receiptChangeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('created') }),
+  z.object({
+    type: z.literal('edited'),
+    fields: z.array(editedFieldSchema),
+    previousTotal: amountSchema,
+    total: amountSchema,
+  }),
+  z.object({ type: z.literal('markedReady') }),
+  z.object({ type: z.literal('reopened') }),
+  z.object({ type: z.literal('handedOver') }),
+  z.object({ type: z.literal('cancelled') }),
+  z.object({ type: z.literal('paymentAdded'), ...paymentFields }),
+  z.object({ type: z.literal('refundAdded'), ...paymentFields }),
+  z.object({ type: z.literal('paymentVoided'), ...paymentFields }),
+  z.object({ type: z.literal('refundVoided'), ...paymentFields }),
+  z.object({ type: z.literal('customerCorrected') }),
+  z.object({ type: z.literal('customerReassigned') }),
+  z.object({ type: z.literal('photosAdded'), photoCount: z.int() }),
+  z.object({ type: z.literal('photoRemoved') }),
+  z.object({
+    type: z.literal('messageOpened'),
+    kind: messageKindSchema,
+    channel: messageChannelSchema,
+  }),
+]);
+export type ReceiptChange = z.output<typeof receiptChangeSchema>;
+
+export const receiptEventSchema = z.object({
+  id: idSchema,
+  createdAt: timestampSchema,
+  /** `null` after the member deleted their account. */
+  memberName: z.string().nullable(),
+  change: receiptChangeSchema,
+});
+export type ReceiptEvent = z.output<typeof receiptEventSchema>;

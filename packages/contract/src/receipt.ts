@@ -1,0 +1,72 @@
+import { PAYMENT_KINDS, PAYMENT_METHODS } from '@shoe-repair/domain/payment';
+import { RECEIPT_STATUSES } from '@shoe-repair/domain/receipt-status';
+import { z } from 'zod';
+import { customerContactSchema } from './customers.ts';
+import { amountSchema, calendarDateSchema, idSchema, timestampSchema } from './field-schemas.ts';
+import { receiptEventSchema } from './receipt-event.ts';
+
+const photoSchema = z.object({
+  id: idSchema,
+  takenAt: timestampSchema,
+  /** `false` while the photo is only declared; `width` and `height` are then `null`. */
+  isUploaded: z.boolean(),
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+});
+export type Photo = z.output<typeof photoSchema>;
+
+/** A service's name and price as they were at intake. */
+const itemServiceSchema = z.object({ serviceId: idSchema, name: z.string(), price: amountSchema });
+export type ItemService = z.output<typeof itemServiceSchema>;
+
+export const itemSchema = z.object({
+  id: idSchema,
+  description: z.string().nullable(),
+  services: z.array(itemServiceSchema),
+  price: amountSchema,
+  isPriceOverridden: z.boolean(),
+  photos: z.array(photoSchema),
+});
+export type Item = z.output<typeof itemSchema>;
+
+const paymentSchema = z.object({
+  id: idSchema,
+  kind: z.enum(PAYMENT_KINDS),
+  amount: amountSchema,
+  method: z.enum(PAYMENT_METHODS),
+  paidAt: timestampSchema,
+  memberId: idSchema,
+  /** `null` after the member deleted their account. */
+  memberName: z.string().nullable(),
+  voidedAt: timestampSchema.nullable(),
+  voidReason: z.string().nullable(),
+});
+export type Payment = z.output<typeof paymentSchema>;
+
+/** A list row: the receipt without its payments and history. */
+export const receiptSummarySchema = z.object({
+  id: idSchema,
+  number: z.int(),
+  status: z.enum(RECEIPT_STATUSES),
+  version: z.int(),
+  customer: customerContactSchema,
+  orderDate: calendarDateSchema,
+  pickupDate: calendarDateSchema,
+  notes: z.string().nullable(),
+  items: z.array(itemSchema),
+  total: amountSchema,
+  paidAmount: amountSchema,
+  balance: amountSchema,
+  createdBy: idSchema,
+  readyAt: timestampSchema.nullable(),
+  handedOverAt: timestampSchema.nullable(),
+});
+export type ReceiptSummary = z.output<typeof receiptSummarySchema>;
+
+export const receiptSchema = receiptSummarySchema.extend({
+  /** Oldest first. */
+  payments: z.array(paymentSchema),
+  /** Newest first. */
+  events: z.array(receiptEventSchema),
+});
+export type Receipt = z.output<typeof receiptSchema>;

@@ -1,0 +1,16 @@
+import type { CalendarDate } from './calendar-date.ts';
+
+export function isPickupDateValid(dates: {
+  orderDate: CalendarDate;
+  pickupDate: CalendarDate;
+}): boolean {
+  return dates.pickupDate >= dates.orderDate;
+}
+
+/** An item needs something to print on its line: a service or a description. */
+export function isItemIdentified(item: {
+  services: readonly unknown[];
+  description?: string | null;
+}): boolean {
+  return item.services.length > 0 || Boolean(item.description);
+}

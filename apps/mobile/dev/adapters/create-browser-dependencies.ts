@@ -1,0 +1,28 @@
+import { setStringAsync } from 'expo-clipboard';
+import { getDeviceLocale } from '../../src/adapters/device-locale';
+import type { AppDependencies } from '../../src/app-dependencies';
+import { readConfig } from '../../src/read-config';
+import { applyBrowserLayoutDirection } from './browser-layout-direction';
+import { browserNetworkStatus } from './browser-network-status';
+import { browserKeyValueStorage, browserTokenStorage } from './browser-storage';
+import { browserUrlOpener } from './browser-url-opener';
+
+export function createBrowserDependencies(): AppDependencies {
+  // The stored URL lets each browser test point one exported bundle at its own server.
+  const apiBaseUrl = localStorage.getItem('preview.apiUrl') ?? readConfig().apiBaseUrl;
+  return {
+    apiBaseUrl,
+    fetch: window.fetch.bind(window),
+    getCurrentTime: () => new Date(),
+    generateId: () => crypto.randomUUID(),
+    getDeviceLocale,
+    applyLayoutDirection: applyBrowserLayoutDirection,
+    copyToClipboard: setStringAsync,
+    clearImageCache: () => Promise.resolve(),
+    tokenStorage: browserTokenStorage,
+    keyValueStorage: browserKeyValueStorage,
+    networkStatus: browserNetworkStatus,
+    haptics: { playConfirmation: () => undefined },
+    urlOpener: browserUrlOpener,
+  };
+}

@@ -1,0 +1,6 @@
+const { expo: productionConfig } = require('../app.json');
+
+module.exports = {
+  ...productionConfig,
+  platforms: [...productionConfig.platforms, 'web'],
+};

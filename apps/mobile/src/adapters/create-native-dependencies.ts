@@ -1,0 +1,31 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import type { AppDependencies } from '../app-dependencies';
+import type { AppConfig } from '../read-config';
+import { getDeviceLocale } from './device-locale';
+import { nativeHaptics } from './haptics';
+import { nativeKeyValueStorage } from './key-value-storage';
+import { applyNativeLayoutDirection } from './layout-direction';
+import { createNativeNetworkStatus } from './network-status';
+import { nativeTokenStorage } from './token-storage';
+import { nativeUrlOpener } from './url-opener';
+
+export function createNativeDependencies(config: AppConfig): AppDependencies {
+  return {
+    apiBaseUrl: config.apiBaseUrl,
+    fetch,
+    getCurrentTime: () => new Date(),
+    generateId: randomUUID,
+    getDeviceLocale,
+    applyLayoutDirection: (direction) =>
+      applyNativeLayoutDirection(nativeKeyValueStorage, direction),
+    copyToClipboard: setStringAsync,
+    clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+    tokenStorage: nativeTokenStorage,
+    keyValueStorage: nativeKeyValueStorage,
+    networkStatus: createNativeNetworkStatus(config.apiBaseUrl),
+    haptics: nativeHaptics,
+    urlOpener: nativeUrlOpener,
+  };
+}

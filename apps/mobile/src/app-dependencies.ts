@@ -1,0 +1,36 @@
+import { createContext, use } from 'react';
+import type { DeviceLocale } from './adapters/device-locale';
+import type { Haptics } from './adapters/haptics';
+import type { KeyValueStorage } from './adapters/key-value-storage';
+import type { LayoutDirection } from './adapters/layout-direction';
+import type { NetworkStatus } from './adapters/network-status';
+import type { TokenStorage } from './adapters/token-storage';
+import type { UrlOpener } from './adapters/url-opener';
+
+/** Everything that touches the device or the network. An entry point supplies the values. */
+export interface AppDependencies {
+  apiBaseUrl: string;
+  fetch: typeof fetch;
+  getCurrentTime: () => Date;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  getDeviceLocale: () => DeviceLocale;
+  applyLayoutDirection: (direction: LayoutDirection) => Promise<void>;
+  copyToClipboard: (text: string) => Promise<unknown>;
+  clearImageCache: () => Promise<unknown>;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  networkStatus: NetworkStatus;
+  haptics: Haptics;
+  urlOpener: UrlOpener;
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies requires a DependenciesContext ancestor');
+  }
+  return dependencies;
+}

@@ -1,0 +1,1 @@
+/*eslint-disable*/import type{Messages}from"@lingui/core";export const messages=JSON.parse("{\"9N-p-g\":[\"Business\"],\"MILoeL\":[\"Services\"],\"NihQNk\":[\"Customers\"],\"i0qMbr\":[\"Home\"],\"t9yxlZ\":[\"Reports\"]}")as Messages;

@@ -2,7 +2,13 @@ import type { ColorName } from '@shoe-repair/domain/color-tokens';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
+import { MAX_FONT_SCALE } from './tokens';
 import { useFontStyle, type FontWeight, type TextVariant } from './typography';
+import { useIsRtl } from './use-interface-language';
+
+// Android ignores the `writingDirection` style, whereas Unicode isolates work on every platform.
+const LTR_ISOLATE_START = '\u2066';
+const ISOLATE_END = '\u2069';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -23,23 +29,22 @@ export function Text({
   tabular = false,
   ltr = false,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
   const fontStyle = useFontStyle(variant, weight);
+  const isIsolated = useIsRtl() && ltr;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[
-        fontStyle,
-        { color: colors[color] },
-        styles[align],
-        tabular && styles.tabular,
-        ltr && styles.ltr,
-        style,
-      ]}
-    />
+      style={[fontStyle, { color: colors[color] }, styles[align], tabular && styles.tabular, style]}
+    >
+      {isIsolated && LTR_ISOLATE_START}
+      {children}
+      {isIsolated && ISOLATE_END}
+    </NativeText>
   );
 }
 
@@ -48,5 +53,4 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   end: { textAlign: 'end' },
   tabular: { fontVariant: ['tabular-nums'] },
-  ltr: { writingDirection: 'ltr' },
 });

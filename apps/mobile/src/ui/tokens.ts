@@ -8,3 +8,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const READABLE_WIDTH = 640;
 
 export const FLOATING_SHADOW = '0 6px 18px rgba(0, 0, 0, 0.16)';
+export const DISABLED_OPACITY = 0.4;
+export const MAX_FONT_SCALE = 2;

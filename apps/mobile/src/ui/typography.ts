@@ -13,7 +13,7 @@ const TEXT_VARIANTS = {
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: -0.05, weight: 'regular' },
 } as const;
 
-const INTER_FAMILIES = {
+export const INTER_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',

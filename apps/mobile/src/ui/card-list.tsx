@@ -1,0 +1,104 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from './divider';
+import { FLOATING_ACTION_INSET } from './floating-action-button';
+import { ScreenContext } from './screen-context';
+import { Surface } from './surface';
+import { RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+import { useContentBottomPadding } from './use-content-style';
+import { useRefreshControl } from './use-refresh-control';
+
+interface CardListProps<Item> {
+  data: readonly Item[];
+  keyExtractor: (item: Item) => string;
+  /** Runs for each mounted row on every render of the list, so memoize a costly row component. */
+  renderItem: (item: Item) => ReactNode;
+  estimatedItemSize?: number;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown below `header` while `data` is empty: a skeleton, an empty state or an error. */
+  empty?: ReactNode;
+  /** Enables pull to refresh. The indicator shows until the returned promise settles. */
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+  hasFloatingAction?: boolean;
+}
+
+/** A virtualized list whose rows form one rounded card. */
+export function CardList<Item>({
+  data,
+  renderItem,
+  estimatedItemSize = 68,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  hasFloatingAction = false,
+  ...listProps
+}: CardListProps<Item>) {
+  const { widthStyle } = use(ScreenContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const contentBottomPadding = useContentBottomPadding();
+  const paddingBottom = hasFloatingAction ? FLOATING_ACTION_INSET : contentBottomPadding;
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    return (
+      <View style={[styles.section, widthStyle]}>
+        <Surface
+          style={[index === 0 && styles.firstRow, index === data.length - 1 && styles.lastRow]}
+        >
+          {index > 0 && <Divider inset />}
+          {renderItem(item)}
+        </Surface>
+      </View>
+    );
+  }
+
+  return (
+    <LegendList
+      {...listProps}
+      data={data}
+      renderItem={renderRow}
+      extraData={renderRow}
+      estimatedItemSize={estimatedItemSize}
+      recycleItems={false}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      automaticallyAdjustKeyboardInsets
+      ListHeaderComponent={
+        header ? <View style={[styles.section, styles.header, widthStyle]}>{header}</View> : null
+      }
+      ListEmptyComponent={<View style={[styles.section, styles.empty, widthStyle]}>{empty}</View>}
+      ListFooterComponent={
+        <View
+          style={[styles.section, Boolean(footer) && styles.footer, widthStyle, { paddingBottom }]}
+        >
+          {footer}
+        </View>
+      }
+      style={styles.list}
+      contentContainerStyle={data.length === 0 ? styles.empty : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  section: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  header: { paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.md },
+  empty: { flexGrow: 1 },
+  firstRow: {
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  lastRow: {
+    borderBottomStartRadius: RADIUS.card,
+    borderBottomEndRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,41 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { FieldErrorContext } from './field-error-context';
+import { ScreenContext } from './screen-context';
+import { useContentStyle } from './use-content-style';
+import { useScrollToError } from './use-scroll-to-error';
+
+/** Room below the caret for the rest of the input and one line of its error. */
+const CARET_CLEARANCE = 48;
+
+interface FormScrollViewProps {
+  /** Each change scrolls the first `FieldError` into view. Pass `formState.submitCount`. */
+  submitCount?: number;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function FormScrollView({ submitCount = 0, contentStyle, children }: FormScrollViewProps) {
+  const { footerHeight } = use(ScreenContext);
+  const baseContentStyle = useContentStyle();
+  const { scrollViewRef, contentRef, registerErrorView } = useScrollToError(submitCount);
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={footerHeight + CARET_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} collapsable={false} style={[baseContentStyle, contentStyle]}>
+        <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});

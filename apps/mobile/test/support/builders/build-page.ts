@@ -1,0 +1,3 @@
+export function buildPage(rows = [], nextCursor = null) {
+  return { data: rows, nextCursor };
+}

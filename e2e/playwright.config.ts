@@ -1,0 +1,58 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+import { MAIN_SCREEN_TAG } from './support/scenario.ts';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+// Main screens are captured in each of these variants, in addition to the default phone.
+const SCREENSHOT_VARIANTS = {
+  narrow: { viewport: { width: 320, height: 640 } },
+  'tablet-landscape': { viewport: { width: 1180, height: 820 } },
+  'tablet-portrait': { viewport: { width: 820, height: 1180 } },
+  dark: { colorScheme: 'dark' },
+  german: { language: 'de' },
+  arabic: { language: 'ar' },
+  japanese: { language: 'ja' },
+};
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  globalSetup: './support/export-preview.ts',
+  outputDir: '../output/test-results',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      // Playwright's default arguments already disable background networking, updates and sync.
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots-phone', testMatch: 'capture-screenshots.ts' },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, use]) => ({
+      name: `screenshots-${variant}`,
+      testMatch: 'capture-screenshots.ts',
+      grep: new RegExp(MAIN_SCREEN_TAG),
+      use,
+    })),
+  ],
+});

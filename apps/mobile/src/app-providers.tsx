@@ -1,10 +1,12 @@
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
-import { useEffect, useState, type ReactNode } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DependenciesContext, type AppDependencies } from './app-dependencies';
-import { restoreInterfaceLanguage } from './i18n/interface-language';
+import { SessionContext } from './session/session-context';
+import { useAppInitialization } from './use-app-initialization';
 
 interface AppProvidersProps {
   dependencies: AppDependencies;
@@ -12,20 +14,24 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ dependencies, children }: AppProvidersProps) {
-  const [isReady, setIsReady] = useState(false);
-  useEffect(() => {
-    void restoreInterfaceLanguage(dependencies).then(() => setIsReady(true));
-  }, [dependencies]);
-
-  if (!isReady) {
+  const initialization = useAppInitialization(dependencies);
+  if (initialization.status === 'pending') {
+    // The splash screen is still showing.
     return null;
+  }
+  if (initialization.status === 'failed') {
+    throw initialization.error;
   }
   return (
     <DependenciesContext value={dependencies}>
       <I18nProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>{children}</KeyboardProvider>
-        </GestureHandlerRootView>
+        <QueryClientProvider client={initialization.queryClient}>
+          <SessionContext value={initialization.session}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </SessionContext>
+        </QueryClientProvider>
       </I18nProvider>
     </DependenciesContext>
   );

@@ -1,5 +1,36 @@
-import { Stack } from 'expo-router';
+import { getTextDirection } from '@shoe-repair/domain/language';
+import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider, type Theme } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useTheme } from '../ui/theme';
+import { ToastHost } from '../ui/toast-host';
+import { useInterfaceLanguage } from '../ui/use-interface-language';
+import { OfflineBannerLayout } from './offline-banner-layout';
+import { RootStack } from './root-stack';
 
 export function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const language = useInterfaceLanguage();
+  const navigationTheme = useNavigationTheme();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <LocaleProvider direction={getTextDirection(language)}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar />
+        <OfflineBannerLayout>
+          <RootStack />
+        </OfflineBannerLayout>
+        <ToastHost />
+      </ThemeProvider>
+    </LocaleProvider>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }

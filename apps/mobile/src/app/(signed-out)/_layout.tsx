@@ -1,0 +1,3 @@
+export { HeaderlessStack as default } from '../../navigation/headerless-stack';
+
+export const unstable_settings = { anchor: 'sign-in' };

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import { useRouter } from 'expo-router';
+import { QueryView } from '../../api/query-view';
+import { ListSkeleton } from '../../ui/list-skeleton';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { CreateBusinessForm } from './create-business-form';
+import { useRegionsQuery } from './onboarding-queries';
+
+export function CreateBusinessScreen() {
+  const { t } = useLingui();
+  const router = useRouter();
+  const regionsQuery = useRegionsQuery();
+  const skeleton = (
+    <ScreenScrollView>
+      <ListSkeleton leading="none" />
+    </ScreenScrollView>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t`Create a business`} onBack={() => router.back()} />
+      <QueryView query={regionsQuery} skeleton={skeleton}>
+        {(regions) => <CreateBusinessForm regions={regions} />}
+      </QueryView>
+    </Screen>
+  );
+}

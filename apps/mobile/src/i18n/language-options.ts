@@ -1,0 +1,6 @@
+import { LANGUAGE_NAMES, LANGUAGES } from '@shoe-repair/domain/language';
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+}));

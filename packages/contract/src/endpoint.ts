@@ -20,7 +20,7 @@ export interface Endpoint<EndpointAccess extends Access = Access> {
   /** The request body is the bytes of `input.content`; the other fields go in the query. */
   upload?: { contentType: string; maxByteCount: number };
   /** The response body is bytes instead of JSON. */
-  download?: { contentType: string; cacheControl?: string };
+  download?: { contentType: string };
 }
 
 /** What a caller passes. */
@@ -28,6 +28,7 @@ export type EndpointInput<E extends Endpoint> = z.input<E['input']>;
 /** What the server's operation receives, after validation and defaults. */
 export type ParsedInput<E extends Endpoint> = z.output<E['input']>;
 export type EndpointOutput<E extends Endpoint> = z.output<E['output']>;
+export type EmptyOutput = Record<string, never>;
 
 export function hasJsonBody(endpoint: Endpoint): boolean {
   return endpoint.method !== 'GET' && endpoint.method !== 'DELETE' && !endpoint.upload;

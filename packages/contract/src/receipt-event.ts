@@ -5,8 +5,7 @@ import { amountSchema, idSchema, timestampSchema } from './field-schemas.ts';
 export const messageKindSchema = z.enum(['receipt', 'ready']);
 export const messageChannelSchema = z.enum(['shareSheet', 'whatsApp', 'sms']);
 
-const editedFieldSchema = z.enum(['orderDate', 'pickupDate', 'notes', 'items']);
-export type EditedField = z.output<typeof editedFieldSchema>;
+export const EDITABLE_FIELDS = ['orderDate', 'pickupDate', 'notes', 'items'] as const;
 
 const paymentFields = { amount: amountSchema, method: z.enum(PAYMENT_METHODS) };
 
@@ -15,7 +14,7 @@ const receiptChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('created') }),
   z.object({
     type: z.literal('edited'),
-    fields: z.array(editedFieldSchema),
+    fields: z.array(z.enum(EDITABLE_FIELDS)),
     previousTotal: amountSchema,
     total: amountSchema,
   }),

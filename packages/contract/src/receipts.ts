@@ -8,10 +8,14 @@ import { receiptContentSchema } from './receipt-content.ts';
 import { receiptSchema, receiptSummarySchema } from './receipt.ts';
 
 /** Premium only. `overdueOpen` and `overdueReady` partition `overdue` by status. */
-export const DUE_FILTERS = ['dueToday', 'overdue', 'overdueOpen', 'overdueReady'] as const;
+const DUE_FILTERS = ['dueToday', 'overdue', 'overdueOpen', 'overdueReady'] as const;
 
 const receiptFilterSchema = z.enum(['all', ...RECEIPT_STATUSES, ...DUE_FILTERS]);
 export type ReceiptFilter = z.output<typeof receiptFilterSchema>;
+
+export function isDueFilter(filter: ReceiptFilter): boolean {
+  return DUE_FILTERS.some((dueFilter) => dueFilter === filter);
+}
 
 /** `eventId` becomes the id of the history row, which makes the request safe to repeat. */
 const receiptChangeFields = { receiptId: idSchema, eventId: idSchema };

@@ -13,5 +13,8 @@ export const MAX_SEARCH_QUERY_LENGTH = 100;
 /** In minor units. Applies to one amount and to a receipt's total. */
 export const MAX_AMOUNT = 10 ** 12;
 
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 50_000_000;
+
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;

@@ -29,10 +29,7 @@ export function getCurrencyExponent(currency: string): number {
 /** Returns the amount in minor units, or `null` when `text` is invalid or ambiguous. */
 export function parseAmount(text: string, currency: string, locale: string): number | null {
   const exponent = getCurrencyExponent(currency);
-  const numberText = normalizeCharacters(text)
-    .replace(getCurrencySymbol(currency, locale), '')
-    .toUpperCase()
-    .replace(currency, '')
+  const numberText = removeCurrencyLabel(normalizeCharacters(text), currency, locale)
     .replaceAll('٬', ' ')
     .replaceAll('،', ',')
     .replaceAll('。', '.')
@@ -81,6 +78,15 @@ export function getCurrencySymbol(currency: string, locale: string): string {
 
 export function sumAmounts(amounts: readonly number[]): number {
   return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
+/** Removes the symbol or code from either end only: `12€50` must not become `1250`. */
+function removeCurrencyLabel(text: string, currency: string, locale: string): string {
+  const upperCaseText = text.trim().toUpperCase();
+  const label = [currency, getCurrencySymbol(currency, locale).toUpperCase()].find(
+    (candidate) => upperCaseText.startsWith(candidate) || upperCaseText.endsWith(candidate),
+  );
+  return label ? upperCaseText.replace(label, '') : upperCaseText;
 }
 
 function parseDecimal(text: string, separator: DecimalSeparator, exponent: number): number | null {

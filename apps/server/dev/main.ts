@@ -1,0 +1,34 @@
+import path from 'node:path';
+import { createFilePhotoStorage } from '../src/adapters/photo-storage.ts';
+import { createServer } from '../src/create-server.ts';
+import { createPool } from '../src/database/database.ts';
+import { migrateDatabase } from '../src/database/migrate-database.ts';
+import { allowPreviewOrigin } from './allow-preview-origin.ts';
+import { consoleMailer } from './console-mailer.ts';
+import { createDatabaseIfMissing, getDatabaseUrl } from './database-server.ts';
+
+const PHOTO_DIRECTORY = path.join(import.meta.dirname, '../../../.data/photos');
+
+const host = process.env.HOST ?? '127.0.0.1';
+const port = Number(process.env.PORT ?? 3000);
+const databaseUrl = getDatabaseUrl();
+
+await createDatabaseIfMissing(databaseUrl);
+await migrateDatabase(databaseUrl);
+
+const pool = createPool(databaseUrl);
+const photoStorage = createFilePhotoStorage(PHOTO_DIRECTORY);
+
+const server = createServer({
+  pool,
+  mailer: consoleMailer,
+  photoStorage,
+  getCurrentTime: () => new Date(),
+  logStream: process.stderr,
+  authSecret: 'development-secret',
+  publicUrl: process.env.PUBLIC_URL ?? `http://${host}:${port}`,
+  trustedProxies: [],
+});
+server.log.level = 'warn';
+allowPreviewOrigin(server);
+await server.listen({ host, port });

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .transform((url) => new URL(url).origin),
+  PHOTO_DIRECTORY: z.string().min(1),
+  AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must be an IP address or CIDR range',
+        ),
+      ),
+    )
+    .default([]),
+});
+
+export type Config = z.output<typeof configSchema>;
+
+/** Throws one error that names every missing or invalid variable, without its value. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`invalid environment variables:\n${lines.join('\n')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,31 @@
+import helmet from '@fastify/helmet';
+import { MAX_JSON_BODY_BYTES } from '@shoe-repair/domain/limits';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { ServerDependencies } from './dependencies.ts';
+import { createServerContext } from './http/context.ts';
+import { handleError, handleUnknownRoute } from './http/handle-error.ts';
+import { createLoggerOptions } from './http/logger-options.ts';
+import { registerRoutes } from './http/register-routes.ts';
+import { ROUTES } from './routes.ts';
+
+/** Closing the returned server waits for the requests in flight, then ends `dependencies.pool`. */
+export function createServer(dependencies: ServerDependencies): FastifyInstance {
+  const server = Fastify({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: handleError,
+    logger: createLoggerOptions(dependencies.logStream),
+    trustProxy: dependencies.trustedProxies,
+  });
+  const context = createServerContext(dependencies, server.log);
+
+  dependencies.pool.on('error', (error) =>
+    server.log.warn(error, 'idle database connection failed'),
+  );
+  server.addHook('onClose', () => dependencies.pool.end());
+
+  server.register(helmet);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+  server.register(registerRoutes, { context, routes: ROUTES });
+  return server;
+}

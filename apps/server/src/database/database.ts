@@ -1,0 +1,30 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { AccountTables } from './tables/account-tables.ts';
+import type { ReceiptTables } from './tables/receipt-tables.ts';
+
+export interface Tables extends AccountTables, ReceiptTables {}
+export type Database = Kysely<Tables>;
+export type DatabaseTransaction = Transaction<Tables>;
+
+const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
+
+export function createPool(databaseUrl: string): pg.Pool {
+  const { builtins } = pg.types;
+  const types = new pg.TypeOverrides();
+  // By default pg returns `bigint` and `sum()` as text, and shifts `date` by the process time zone.
+  types.setTypeParser(builtins.INT8, Number);
+  types.setTypeParser(builtins.NUMERIC, Number);
+  types.setTypeParser(builtins.DATE, String);
+  types.setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+  return new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
+    types,
+  });
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}

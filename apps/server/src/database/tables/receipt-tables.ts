@@ -1,0 +1,82 @@
+import type { ItemService } from '@shoe-repair/contract/receipt';
+import type { ReceiptChange } from '@shoe-repair/contract/receipt-event';
+import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
+import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
+import type { ReceiptStatus } from '@shoe-repair/domain/receipt-status';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { BuiltInServiceKey } from '../../features/catalog/built-in-services.ts';
+import type { TenantKey, Timestamp } from './column-types.ts';
+
+export interface ReceiptTables {
+  services: TenantKey & {
+    sequence: GeneratedAlways<number>;
+    builtInKey: BuiltInServiceKey | null;
+    /** `null` for a built-in service that has not been renamed. */
+    name: string | null;
+    listPrice: number;
+    archived: Generated<boolean>;
+  };
+  customers: TenantKey & {
+    name: string;
+    searchName: string;
+    phone: string | null;
+    reversedPhone: GeneratedAlways<string | null>;
+    notes: string | null;
+    isImported: Generated<boolean>;
+    createdAt: Timestamp;
+  };
+  receipts: TenantKey & {
+    /** `number` and `customerId` can be `null` only in a draft. */
+    number: number | null;
+    customerId: string | null;
+    status: ReceiptStatus | 'draft';
+    version: Generated<number>;
+    orderDate: CalendarDate;
+    pickupDate: CalendarDate;
+    notes: string | null;
+    total: number;
+    paidAmount: Generated<number>;
+    createdBy: string;
+    createdAt: Timestamp;
+    updatedAt: Timestamp;
+    readyAt: Timestamp | null;
+    handedOverAt: Timestamp | null;
+  };
+  items: TenantKey & {
+    receiptId: string;
+    position: number;
+    description: string | null;
+    services: JSONColumnType<ItemService[]>;
+    price: number;
+    isPriceOverridden: boolean;
+  };
+  photos: TenantKey & {
+    receiptId: string;
+    itemId: string;
+    position: number;
+    takenAt: Timestamp;
+    width: number | null;
+    height: number | null;
+    isUploaded: GeneratedAlways<boolean>;
+  };
+  payments: TenantKey & {
+    sequence: GeneratedAlways<number>;
+    receiptId: string;
+    kind: PaymentKind;
+    amount: number;
+    method: PaymentMethod;
+    paidAt: Timestamp;
+    memberId: string;
+    voidedAt: Timestamp | null;
+    voidReason: string | null;
+  };
+  receiptEvents: TenantKey & {
+    sequence: GeneratedAlways<number>;
+    receiptId: string;
+    memberId: string;
+    change: JSONColumnType<ReceiptChange>;
+    /** Set on the one event whose id the client chose, to recognize a repeated request. */
+    requestHash: string | null;
+    createdAt: Timestamp;
+  };
+}

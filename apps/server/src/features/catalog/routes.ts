@@ -1,0 +1,9 @@
+import { listServicesEndpoint, updateServiceEndpoint } from '@shoe-repair/contract/catalog';
+import { createMemberRoute } from '../../http/route.ts';
+import { listServices } from './list-services.ts';
+import { updateService } from './update-service.ts';
+
+export const catalogRoutes = [
+  createMemberRoute(listServicesEndpoint, listServices),
+  createMemberRoute(updateServiceEndpoint, updateService),
+];

@@ -1,0 +1,39 @@
+import type {
+  CustomerSuggestion,
+  listCustomerSuggestionsEndpoint,
+} from '@shoe-repair/contract/customers';
+import type { ParsedInput } from '@shoe-repair/contract/endpoint';
+import type { Page } from '@shoe-repair/contract/pagination';
+import { parseSearchQuery } from '@shoe-repair/domain/search-query';
+import type { MemberContext } from '../../http/context.ts';
+import { matchCustomer } from './match-customer.ts';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+export async function listCustomerSuggestions(
+  { transaction, business }: MemberContext,
+  { query }: ParsedInput<typeof listCustomerSuggestionsEndpoint>,
+): Promise<Page<CustomerSuggestion>> {
+  const searchQuery = parseSearchQuery(query, business.countryCode);
+  if (!searchQuery) {
+    return { data: [], nextCursor: null };
+  }
+  const data = await transaction
+    .selectFrom('customers')
+    .select(['id', 'name', 'phone'])
+    .select((customer) =>
+      customer
+        .selectFrom('receipts')
+        .select(customer.fn.countAll<number>().as('count'))
+        .whereRef('receipts.customerId', '=', 'customers.id')
+        .where('receipts.number', 'is not', null)
+        .$asScalar()
+        .$notNull()
+        .as('receiptCount'),
+    )
+    .where(matchCustomer(searchQuery))
+    .orderBy('searchName')
+    .limit(MAX_SUGGESTION_COUNT)
+    .execute();
+  return { data, nextCursor: null };
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@shoe-repair/contract/api-error';
+import type { CustomerInput } from '@shoe-repair/contract/customers';
+import { normalizeSearchText } from '@shoe-repair/domain/search-text';
+import type { MemberContext } from '../../http/context.ts';
+import { findCustomerByPhone, requireValidPhone } from './customer-phone.ts';
+
+/**
+ * Returns the id of the customer that `input` refers to, creating them if needed. A known phone
+ * selects its customer and never renames them. To pass a phone, hold `lockBusiness`.
+ */
+export async function resolveCustomerId(
+  context: MemberContext,
+  input: CustomerInput,
+): Promise<string> {
+  const { transaction, business, currentTime } = context;
+  if ('id' in input) {
+    await transaction
+      .selectFrom('customers')
+      .select('id')
+      .where('id', '=', input.id)
+      .executeTakeFirstOrThrow(
+        () => new ApiError('notFound', `customer ${input.id} does not exist`),
+      );
+    return input.id;
+  }
+
+  const phone = requireValidPhone(input.phone, business.countryCode);
+  const existingCustomer = await findCustomerByPhone(context, phone);
+  if (existingCustomer) {
+    return existingCustomer.id;
+  }
+  const id = randomUUID();
+  await transaction
+    .insertInto('customers')
+    .values({
+      businessId: business.id,
+      id,
+      name: input.name,
+      searchName: normalizeSearchText(input.name),
+      phone,
+      createdAt: currentTime,
+    })
+    .execute();
+  return id;
+}

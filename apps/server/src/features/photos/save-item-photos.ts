@@ -1,0 +1,36 @@
+import type { Item } from '@shoe-repair/contract/receipt';
+import type { MemberContext } from '../../http/context.ts';
+
+/**
+ * Makes the photo rows of `item` equal to `photoIds`, in that order. The cleanup job deletes the
+ * files of removed rows.
+ */
+export async function saveItemPhotos(
+  { transaction, business, currentTime }: MemberContext,
+  receiptId: string,
+  item: Pick<Item, 'id' | 'photos'>,
+  photoIds: string[],
+): Promise<void> {
+  const storedIds = item.photos.map((photo) => photo.id);
+  const removedIds = storedIds.filter((id) => !photoIds.includes(id));
+  if (removedIds.length > 0) {
+    await transaction.deleteFrom('photos').where('id', 'in', removedIds).execute();
+  }
+  for (const [position, id] of photoIds.entries()) {
+    if (storedIds.includes(id)) {
+      await transaction.updateTable('photos').set({ position }).where('id', '=', id).execute();
+    } else {
+      await transaction
+        .insertInto('photos')
+        .values({
+          businessId: business.id,
+          id,
+          receiptId,
+          itemId: item.id,
+          position,
+          takenAt: currentTime,
+        })
+        .execute();
+    }
+  }
+}

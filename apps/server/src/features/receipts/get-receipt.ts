@@ -1,0 +1,58 @@
+import { ApiError } from '@shoe-repair/contract/api-error';
+import type { Receipt } from '@shoe-repair/contract/receipt';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { MemberContext } from '../../http/context.ts';
+import {
+  addBalance,
+  selectReceiptSummaries,
+  type ReceiptExpressionBuilder,
+} from './receipt-summary.ts';
+
+/** One statement, so that the balance and the payments come from the same snapshot. */
+export async function getReceipt(
+  { transaction }: MemberContext,
+  receiptId: string,
+): Promise<Receipt> {
+  const row = await selectReceiptSummaries(transaction)
+    .select((receipt) => [selectPayments(receipt), selectEvents(receipt)])
+    .where('receipts.id', '=', receiptId)
+    .executeTakeFirstOrThrow(() => new ApiError('notFound', `receipt ${receiptId} does not exist`));
+  return addBalance(row);
+}
+
+function selectPayments(receipt: ReceiptExpressionBuilder) {
+  return jsonArrayFrom(
+    receipt
+      .selectFrom('payments')
+      .innerJoin('members', 'members.id', 'payments.memberId')
+      .select([
+        'payments.id',
+        'payments.kind',
+        'payments.amount',
+        'payments.method',
+        'payments.paidAt',
+        'payments.memberId',
+        'members.name as memberName',
+        'payments.voidedAt',
+        'payments.voidReason',
+      ])
+      .whereRef('payments.receiptId', '=', 'receipts.id')
+      .orderBy('payments.sequence'),
+  ).as('payments');
+}
+
+function selectEvents(receipt: ReceiptExpressionBuilder) {
+  return jsonArrayFrom(
+    receipt
+      .selectFrom('receiptEvents')
+      .innerJoin('members', 'members.id', 'receiptEvents.memberId')
+      .select([
+        'receiptEvents.id',
+        'receiptEvents.createdAt',
+        'members.name as memberName',
+        'receiptEvents.change',
+      ])
+      .whereRef('receiptEvents.receiptId', '=', 'receipts.id')
+      .orderBy('receiptEvents.sequence', 'desc'),
+  ).as('events');
+}

@@ -1,0 +1,21 @@
+import { accountRoutes } from './features/account/routes.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { businessRoutes } from './features/businesses/routes.ts';
+import { catalogRoutes } from './features/catalog/routes.ts';
+import { customerRoutes } from './features/customers/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { paymentRoutes } from './features/payments/routes.ts';
+import { photoRoutes } from './features/photos/routes.ts';
+import { receiptRoutes } from './features/receipts/routes.ts';
+
+export const ROUTES = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...businessRoutes,
+  ...catalogRoutes,
+  ...customerRoutes,
+  ...healthRoutes,
+  ...paymentRoutes,
+  ...photoRoutes,
+  ...receiptRoutes,
+];

@@ -1,0 +1,1 @@
+export { assertDatabaseServerReachable as setup } from '../../dev/database-server.ts';

@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. `emails` holds what it received, parsed. */
+export async function startSmtpServer() {
+  const emails = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, callback) {
+      emails.push(await simpleParser(stream));
+      callback();
+    },
+  });
+  const socketServer = smtpServer.listen(0, '127.0.0.1');
+  await once(socketServer, 'listening');
+  return {
+    url: `smtp://127.0.0.1:${socketServer.address().port}`,
+    emails,
+    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}

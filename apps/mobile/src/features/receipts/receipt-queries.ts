@@ -1,0 +1,69 @@
+import type { Receipt } from '@shoe-repair/contract/receipt';
+import {
+  getReceiptCountsEndpoint,
+  getReceiptEndpoint,
+  isDueFilter,
+  listReceiptsEndpoint,
+  type ReceiptFilter,
+} from '@shoe-repair/contract/receipts';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApi } from '../../api/use-api';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { useToday } from '../../i18n/use-today';
+import {
+  findListedReceipt,
+  getReceiptQueryKey,
+  getRows,
+  RECEIPT_COUNTS_QUERY_KEY,
+  RECEIPT_LISTS_QUERY_KEY,
+} from './receipt-cache';
+
+/** While `isPlaceholderData` is true, `data` is the list row with empty `payments` and `events`. */
+export function useReceiptQuery(receiptId: string) {
+  const { callEndpoint } = useApi();
+  const queryClient = useQueryClient();
+  const queryKey = getReceiptQueryKey(receiptId);
+  useRefetchOnFocus(queryKey);
+  return useQuery({
+    queryKey,
+    queryFn: () => callEndpoint(getReceiptEndpoint, { receiptId }),
+    placeholderData: (): Receipt | undefined => {
+      const summary = findListedReceipt(queryClient, receiptId);
+      return summary && { ...summary, payments: [], events: [] };
+    },
+  });
+}
+
+/** `data` holds the rows of all loaded pages. A search keeps the previous rows while it loads. */
+export function useReceiptListQuery(filter: ReceiptFilter, searchQuery: string) {
+  const { callEndpoint } = useApi();
+  const today = useToday();
+  // The date in the key reloads a due list at midnight in the business's time zone.
+  const date = isDueFilter(filter) ? today : null;
+  const queryKey = [...RECEIPT_LISTS_QUERY_KEY, { filter, searchQuery, date }];
+  useRefetchOnFocus(queryKey);
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      callEndpoint(listReceiptsEndpoint, { filter, query: searchQuery, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: searchQuery === '' ? undefined : keepPreviousData,
+    select: getRows,
+  });
+}
+
+export function useReceiptCountsQuery() {
+  const { callEndpoint } = useApi();
+  const today = useToday();
+  useRefetchOnFocus(RECEIPT_COUNTS_QUERY_KEY);
+  return useQuery({
+    queryKey: [...RECEIPT_COUNTS_QUERY_KEY, today],
+    queryFn: () => callEndpoint(getReceiptCountsEndpoint, {}),
+  });
+}

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTheme } from '../ui/theme';
+import { restoreActiveToast } from '../ui/toast';
 import { ToastHost } from '../ui/toast-host';
 import { useInterfaceLanguage } from '../ui/use-interface-language';
 import { OfflineBannerLayout } from './offline-banner-layout';
@@ -14,6 +15,8 @@ export function RootLayout() {
   const navigationTheme = useNavigationTheme();
   useEffect(() => {
     hideSplashScreen();
+    // Restoring the session can raise a toast before `ToastHost` is mounted.
+    restoreActiveToast();
   }, []);
 
   return (

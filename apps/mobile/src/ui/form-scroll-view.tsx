@@ -13,18 +13,25 @@ const CARET_CLEARANCE = 48;
 interface FormScrollViewProps {
   /** Each change scrolls the first `FieldError` into view. Pass `formState.submitCount`. */
   submitCount?: number;
+  /** Points kept visible between the caret and the keyboard or footer. */
+  caretClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function FormScrollView({ submitCount = 0, contentStyle, children }: FormScrollViewProps) {
+export function FormScrollView({
+  submitCount = 0,
+  caretClearance = CARET_CLEARANCE,
+  contentStyle,
+  children,
+}: FormScrollViewProps) {
   const { footerHeight } = use(ScreenContext);
   const baseContentStyle = useContentStyle();
   const { scrollViewRef, contentRef, registerErrorView } = useScrollToError(submitCount);
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + CARET_CLEARANCE}
+      bottomOffset={footerHeight + caretClearance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.container}

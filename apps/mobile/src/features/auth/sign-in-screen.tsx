@@ -14,14 +14,17 @@ import { SPACING } from '../../ui/tokens';
 import { useSendSignInCode } from './auth-queries';
 import { LanguageButton } from './language-button';
 
+/** Keeps the error message and the button, both below the email field, above the keyboard. */
+const SUBMIT_BUTTON_CLEARANCE = 136;
+
 const signInFormSchema = createSignInCodeEndpoint.input.pick({ email: true });
 
 export function SignInScreen() {
   return (
     <Screen>
-      <FormScrollView>
+      <FormScrollView caretClearance={SUBMIT_BUTTON_CLEARANCE}>
         <View style={styles.content}>
-          <Illustration />
+          <Illustration pictures={['runningShoe', 'mansShoe', 'highHeeledShoe']} />
           <View style={styles.introduction}>
             <Text role="heading" variant="display" align="center">
               <Trans comment="Slogan; a pair of shoes">Every pair, accounted&nbsp;for.</Trans>

@@ -1,11 +1,13 @@
 import path from 'node:path';
 import { createFilePhotoStorage } from '../src/adapters/photo-storage.ts';
 import { createServer } from '../src/create-server.ts';
-import { createPool } from '../src/database/database.ts';
+import { createDatabase, createPool } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { allowPreviewOrigin } from './allow-preview-origin.ts';
 import { consoleMailer } from './console-mailer.ts';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database-server.ts';
+import { DEMO_BUSINESSES, describeDemoAccounts } from './demo-data/demo-accounts.ts';
+import { seedDemoBusiness } from './demo-data/seed-demo-business.ts';
 
 const PHOTO_DIRECTORY = path.join(import.meta.dirname, '../../../.data/photos');
 
@@ -18,6 +20,12 @@ await migrateDatabase(databaseUrl);
 
 const pool = createPool(databaseUrl);
 const photoStorage = createFilePhotoStorage(PHOTO_DIRECTORY);
+for (const demo of DEMO_BUSINESSES) {
+  await seedDemoBusiness(
+    { database: createDatabase(pool), photoStorage, currentTime: new Date() },
+    demo,
+  );
+}
 
 const server = createServer({
   pool,
@@ -32,3 +40,4 @@ const server = createServer({
 server.log.level = 'warn';
 allowPreviewOrigin(server);
 await server.listen({ host, port });
+console.log(describeDemoAccounts());

@@ -1,0 +1,39 @@
+import { getPhotoEndpoint } from '@shoe-repair/contract/photos';
+import { listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { PREMIUM_DEMO_BUSINESS } from '../dev/demo-data/demo-accounts.ts';
+import { seedDemoBusiness } from '../dev/demo-data/seed-demo-business.ts';
+import { listReceiptNumbers } from './support/receipts.ts';
+import { setUpTestServer } from './support/set-up-test-server.ts';
+import { signIn } from './support/users.ts';
+
+const server = await setUpTestServer();
+server.clock.setTime('2027-01-09T10:00:00Z');
+await seedDemoBusiness(
+  {
+    database: server.database,
+    photoStorage: server.dependencies.photoStorage,
+    currentTime: server.clock.getCurrentTime(),
+  },
+  PREMIUM_DEMO_BUSINESS,
+);
+const owner = await signIn(server, 'premium@example.com');
+
+test.each(['dueToday', 'overdueOpen', 'overdueReady', 'handedOver', 'cancelled'])(
+  'the Premium demo has %s receipts',
+  async (filter) => {
+    expect(await listReceiptNumbers(owner, { filter })).not.toEqual([]);
+  },
+);
+
+test('the Premium demo has readable photos', async () => {
+  const { data } = await owner.callEndpoint(listReceiptsEndpoint, {});
+
+  const content = await owner.callEndpoint(getPhotoEndpoint, {
+    receiptId: data[0].id,
+    photoId: data[0].items[0].photos[0].id,
+  });
+
+  expect(await sharp(content).metadata()).toMatchObject({ format: 'jpeg' });
+});

@@ -7,6 +7,7 @@ import { healthRoutes } from './features/health/routes.ts';
 import { paymentRoutes } from './features/payments/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
 import { receiptRoutes } from './features/receipts/routes.ts';
+import { teamRoutes } from './features/team/routes.ts';
 
 export const ROUTES = [
   ...accountRoutes,
@@ -18,4 +19,5 @@ export const ROUTES = [
   ...paymentRoutes,
   ...photoRoutes,
   ...receiptRoutes,
+  ...teamRoutes,
 ];

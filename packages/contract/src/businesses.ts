@@ -3,7 +3,17 @@ import { isCurrency } from '@shoe-repair/domain/money';
 import { COUNTRY_CODES } from '@shoe-repair/domain/phone-number';
 import { PLANS } from '@shoe-repair/domain/plan';
 import { z } from 'zod';
-import { idSchema, languageSchema, nameSchema, timestampSchema } from './field-schemas.ts';
+import {
+  descriptionSchema,
+  idSchema,
+  languageSchema,
+  nameSchema,
+  notesSchema,
+  phoneTextSchema,
+  timestampSchema,
+} from './field-schemas.ts';
+
+export const MAX_TURNAROUND_DAYS = 90;
 
 const countryCodeSchema = z.enum(COUNTRY_CODES, { error: 'must be an ISO 3166-1 alpha-2 code' });
 const currencySchema = z.string().refine(isCurrency, { error: 'must be an ISO 4217 code' });
@@ -38,6 +48,29 @@ export const createBusinessEndpoint = {
     timeZone: timeZoneSchema,
     language: languageSchema,
   }),
+  output: businessSchema,
+} as const;
+
+/** Reads blank text as `null`, which clears the stored value. */
+function createClearableTextSchema(textSchema: z.ZodString) {
+  return textSchema.nullable().transform((text) => (text === '' ? null : text));
+}
+
+export const businessSettingsSchema = createBusinessEndpoint.input
+  .omit({ ownerName: true })
+  .extend({
+    phone: createClearableTextSchema(phoneTextSchema),
+    address: createClearableTextSchema(descriptionSchema),
+    receiptFooter: createClearableTextSchema(notesSchema),
+    turnaroundDays: z.int().min(0).max(MAX_TURNAROUND_DAYS),
+  });
+
+/** An omitted field keeps its value. */
+export const updateBusinessEndpoint = {
+  method: 'PATCH',
+  path: '/v1/businesses/current',
+  access: { role: 'owner' },
+  input: businessSettingsSchema.partial(),
   output: businessSchema,
 } as const;
 

@@ -11,23 +11,38 @@ const serviceSchema = z.object({
 });
 export type Service = z.output<typeof serviceSchema>;
 
+const catalogInputSchema = z.object({
+  /** The language in which the caller sees built-in names. Defaults to the business's language. */
+  language: languageSchema.optional(),
+});
+
 /** Returns the whole catalog in one page, archived services included. */
 export const listServicesEndpoint = {
   method: 'GET',
   path: '/v1/services',
   access: { role: 'member' },
-  input: z.object({
-    /** The language of built-in names. Defaults to the business's language. */
-    language: languageSchema.optional(),
-  }),
+  input: catalogInputSchema,
   output: createPageSchema(serviceSchema),
+} as const;
+
+export const createServiceEndpoint = {
+  method: 'POST',
+  path: '/v1/services',
+  access: { role: 'member', permission: 'manageServices' },
+  input: catalogInputSchema.extend({
+    /** Makes the request idempotent. */
+    id: idSchema.optional(),
+    name: nameSchema,
+    listPrice: amountSchema,
+  }),
+  output: serviceSchema,
 } as const;
 
 export const updateServiceEndpoint = {
   method: 'PATCH',
   path: '/v1/services/:serviceId',
   access: { role: 'member', permission: 'manageServices' },
-  input: z.object({
+  input: catalogInputSchema.extend({
     serviceId: idSchema,
     name: nameSchema.optional(),
     listPrice: amountSchema.optional(),

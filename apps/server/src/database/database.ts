@@ -2,8 +2,9 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kyse
 import pg from 'pg';
 import type { AccountTables } from './tables/account-tables.ts';
 import type { ReceiptTables } from './tables/receipt-tables.ts';
+import type { TeamTables } from './tables/team-tables.ts';
 
-export interface Tables extends AccountTables, ReceiptTables {}
+export interface Tables extends AccountTables, ReceiptTables, TeamTables {}
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 

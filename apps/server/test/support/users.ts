@@ -4,6 +4,12 @@ import { createApiClient } from '@shoe-repair/contract/api-client';
 import { createSessionEndpoint, createSignInCodeEndpoint } from '@shoe-repair/contract/auth';
 import { createBusinessEndpoint } from '@shoe-repair/contract/businesses';
 import { listServicesEndpoint } from '@shoe-repair/contract/catalog';
+import {
+  createInviteEndpoint,
+  joinBusinessEndpoint,
+  removeMemberEndpoint,
+  updateMemberEndpoint,
+} from '@shoe-repair/contract/team';
 
 export const BUSINESS_INPUT = {
   name: 'Corner Cobbler',
@@ -56,22 +62,27 @@ export async function createOwner(server, { plan = 'free', ...businessOverrides 
   return loadMembership(client);
 }
 
+export function createInvite(owner, permissions = []) {
+  return owner.callEndpoint(createInviteEndpoint, { permissions });
+}
+
+export function joinBusiness(client, inviteCode, name = 'Sam') {
+  return client.callEndpoint(joinBusinessEndpoint, { inviteCode, name });
+}
+
 export async function createEmployee(owner, { name = 'Sam', permissions = [] } = {}) {
+  const { inviteCode } = await createInvite(owner, permissions);
   const client = await signIn(owner.server);
-  const { user } = await client.callEndpoint(getAccountEndpoint, {});
-  await owner.server.database
-    .insertInto('members')
-    .values({
-      businessId: owner.business.id,
-      id: randomUUID(),
-      userId: user.id,
-      name,
-      role: 'employee',
-      permissions,
-      createdAt: new Date(),
-    })
-    .execute();
+  await joinBusiness(client, inviteCode, name);
   return loadMembership(client);
+}
+
+export function setPermissions(owner, employee, permissions) {
+  return owner.callEndpoint(updateMemberEndpoint, { memberId: employee.member.id, permissions });
+}
+
+export function removeEmployee(owner, employee) {
+  return owner.callEndpoint(removeMemberEndpoint, { memberId: employee.member.id });
 }
 
 export async function setPremiumUntil({ server, business }, grantedUntil) {

@@ -6,7 +6,9 @@ import { customerRoutes } from './features/customers/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { paymentRoutes } from './features/payments/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
+import { receiptImageRoutes } from './features/receipt-images/routes.ts';
 import { receiptRoutes } from './features/receipts/routes.ts';
+import { sharingRoutes } from './features/sharing/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
 
 export const ROUTES = [
@@ -18,6 +20,8 @@ export const ROUTES = [
   ...healthRoutes,
   ...paymentRoutes,
   ...photoRoutes,
+  ...receiptImageRoutes,
   ...receiptRoutes,
+  ...sharingRoutes,
   ...teamRoutes,
 ];

@@ -1,0 +1,51 @@
+import type { Business } from '@shoe-repair/contract/businesses';
+import type { Receipt } from '@shoe-repair/contract/receipt';
+import { createBusinessFormat } from '../../business-format.ts';
+import { renderTemplate } from '../../html/render-template.ts';
+import {
+  buildItemLines,
+  buildPaymentLines,
+  type PrintedItem,
+  type PrintedPayment,
+} from './build-receipt-lines.ts';
+import { getBalanceLabel, getPickupLabel, getStatusLabel } from './receipt-labels.ts';
+import type { ImageDocument } from './render-png.ts';
+import { selectPrintedPhotos } from './select-printed-photos.ts';
+
+const RECEIPT_WIDTH = 340;
+
+export interface PrintedReceipt extends Pick<
+  Receipt,
+  'number' | 'status' | 'orderDate' | 'pickupDate' | 'handedOverAt' | 'notes' | 'total' | 'balance'
+> {
+  customer: { name: string; phone: string | null };
+  items: PrintedItem[];
+  payments: PrintedPayment[];
+}
+
+/** The `src` of each photo in the document is that photo's id. */
+export function buildReceiptDocument(business: Business, receipt: PrintedReceipt): ImageDocument {
+  const format = createBusinessFormat(business);
+  const { i18n } = format;
+  const html = renderTemplate('receipt-image', business.language, {
+    format,
+    business,
+    receipt,
+    items: receipt.items.map((item) => ({
+      description: item.description,
+      lines: buildItemLines(format, item),
+      ...selectPrintedPhotos(item.photos, receipt.items.length),
+    })),
+    paymentLines: buildPaymentLines(format, receipt.payments),
+    labels: {
+      status: getStatusLabel(format, receipt.status),
+      pickup: getPickupLabel(format, receipt),
+      total: i18n._('Total'),
+      balance: getBalanceLabel(format, receipt),
+      caption: i18n._('Repair ticket of {orderDate}', {
+        orderDate: format.formatDate(receipt.orderDate, 'dayMonthYear'),
+      }),
+    },
+  });
+  return { html, language: business.language, width: RECEIPT_WIDTH };
+}

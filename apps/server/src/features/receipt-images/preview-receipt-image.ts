@@ -1,0 +1,44 @@
+import type { Business } from '@shoe-repair/contract/businesses';
+import type { EndpointOutput, ParsedInput } from '@shoe-repair/contract/endpoint';
+import type { previewReceiptImageEndpoint } from '@shoe-repair/contract/receipt-images';
+import { addDays, getCalendarDate } from '@shoe-repair/domain/calendar-date';
+import sharp from 'sharp';
+import type { MemberIoContext } from '../../http/context.ts';
+import { createI18n } from '../../i18n.ts';
+import { runImageTask } from '../../run-image-task.ts';
+import { buildReceiptDocument, type PrintedReceipt } from './build-receipt-document.ts';
+import { renderPng } from './render-png.ts';
+
+const SAMPLE_NUMBER = 1042;
+const SAMPLE_TOTAL = 6_000;
+const SAMPLE_DEPOSIT = 2_000;
+
+export async function previewReceiptImage(
+  context: MemberIoContext,
+  input: ParsedInput<typeof previewReceiptImageEndpoint>,
+): Promise<EndpointOutput<typeof previewReceiptImageEndpoint>> {
+  const business = { ...context.business, ...input };
+  const document = buildReceiptDocument(business, buildSampleReceipt(context, business));
+  const png = await runImageTask(() => renderPng(document));
+  const { width, height } = await sharp(png).metadata();
+  return { dataUrl: `data:image/png;base64,${png.toString('base64')}`, width, height };
+}
+
+function buildSampleReceipt({ currentTime }: MemberIoContext, business: Business): PrintedReceipt {
+  const i18n = createI18n(business.language);
+  const orderDate = getCalendarDate(currentTime, business.timeZone);
+  const service = { serviceId: 'sample', name: i18n._('Half-sole'), price: SAMPLE_TOTAL };
+  return {
+    number: SAMPLE_NUMBER,
+    status: 'open',
+    customer: { name: i18n._('Sample customer'), phone: null },
+    orderDate,
+    pickupDate: addDays(orderDate, business.turnaroundDays),
+    handedOverAt: null,
+    notes: null,
+    items: [{ description: null, services: [service], price: SAMPLE_TOTAL, photos: [] }],
+    payments: [{ kind: 'payment', method: 'cash', amount: SAMPLE_DEPOSIT, voidedAt: null }],
+    total: SAMPLE_TOTAL,
+    balance: SAMPLE_TOTAL - SAMPLE_DEPOSIT,
+  };
+}

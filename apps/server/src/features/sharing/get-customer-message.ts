@@ -1,0 +1,32 @@
+import { ApiError } from '@shoe-repair/contract/api-error';
+import type {
+  CustomerMessage,
+  getCustomerMessageEndpoint,
+} from '@shoe-repair/contract/customer-messages';
+import type { ParsedInput } from '@shoe-repair/contract/endpoint';
+import type { MemberContext } from '../../http/context.ts';
+import { addBalance, selectReceiptSummaries } from '../receipts/receipt-summary.ts';
+import { composeMessage } from './compose-message.ts';
+
+export async function getCustomerMessage(
+  { transaction, business }: MemberContext,
+  { receiptIds, kind }: ParsedInput<typeof getCustomerMessageEndpoint>,
+): Promise<CustomerMessage> {
+  const rows = await selectReceiptSummaries(transaction)
+    .where('receipts.id', 'in', receiptIds)
+    .execute();
+  const receipts = rows.map(addBalance).toSorted((first, second) => first.number - second.number);
+
+  const customer = receipts[0]?.customer;
+  if (!customer || receipts.length < new Set(receiptIds).size) {
+    throw new ApiError('notFound', 'receiptIds contains a receipt that does not exist');
+  }
+  if (receipts.some((receipt) => receipt.customer.id !== customer.id)) {
+    throw new ApiError('invalidInput', 'receiptIds: must all belong to one customer');
+  }
+  return {
+    text: composeMessage(business, { kind, customerName: customer.name, receipts }),
+    customer,
+    receipts: receipts.map(({ id, number }) => ({ id, number })),
+  };
+}

@@ -1,0 +1,12 @@
+import {
+  getCustomerMessageEndpoint,
+  recordMessageOpenedEndpoint,
+} from '@shoe-repair/contract/customer-messages';
+import { createMemberRoute } from '../../http/route.ts';
+import { getCustomerMessage } from './get-customer-message.ts';
+import { recordMessageOpened } from './record-message-opened.ts';
+
+export const sharingRoutes = [
+  createMemberRoute(getCustomerMessageEndpoint, getCustomerMessage),
+  createMemberRoute(recordMessageOpenedEndpoint, recordMessageOpened),
+];

@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 
 /** The advance of a tabular digit in semibold body text. */
 const DIGIT_WIDTH = 10.5;
-const MIN_CHARACTER_COUNT = 4;
+const MIN_CHARACTER_COUNT = 3;
 
 type AmountInputProps = NativeInputProps & {
   /** Read by screen readers; not displayed. */
@@ -42,6 +42,7 @@ export function AmountInput({ prefix, suffix, ...inputProps }: AmountInputProps)
       hitSlop={SPACING.xl}
       {...inputProps}
       ltr
+      align={prefix ? 'start' : 'end'}
       weight="semibold"
       leading={<Affix text={prefix} />}
       trailing={<Affix text={suffix} />}
@@ -54,11 +55,12 @@ export function AmountInput({ prefix, suffix, ...inputProps }: AmountInputProps)
 const styles = StyleSheet.create({
   frame: {
     flexShrink: 1,
-    gap: 2,
+    gap: 3,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 10,
+    paddingStart: 10,
+    paddingEnd: 10,
     borderRadius: RADIUS.chip,
     overflow: 'hidden',
   },
-  input: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  input: { flexGrow: 0, fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Divider } from './divider';
 import { FLOATING_ACTION_INSET } from './floating-action-button';
@@ -26,6 +26,15 @@ interface CardListProps<Item> {
   hasFloatingAction?: boolean;
 }
 
+function ListSection({ style, children }: ViewProps) {
+  const { widthStyle } = use(ScreenContext);
+  return (
+    <View style={style}>
+      <View style={[styles.section, widthStyle]}>{children}</View>
+    </View>
+  );
+}
+
 /** A virtualized list whose rows form one rounded card. */
 export function CardList<Item>({
   data,
@@ -38,21 +47,20 @@ export function CardList<Item>({
   hasFloatingAction = false,
   ...listProps
 }: CardListProps<Item>) {
-  const { widthStyle } = use(ScreenContext);
   const refreshControl = useRefreshControl(onRefresh);
   const contentBottomPadding = useContentBottomPadding();
   const paddingBottom = hasFloatingAction ? FLOATING_ACTION_INSET : contentBottomPadding;
 
   function renderRow({ item, index }: { item: Item; index: number }) {
     return (
-      <View style={[styles.section, widthStyle]}>
+      <ListSection>
         <Surface
           style={[index === 0 && styles.firstRow, index === data.length - 1 && styles.lastRow]}
         >
           {index > 0 && <Divider inset />}
           {renderItem(item)}
         </Surface>
-      </View>
+      </ListSection>
     );
   }
 
@@ -69,18 +77,15 @@ export function CardList<Item>({
       keyboardDismissMode="interactive"
       automaticallyAdjustKeyboardInsets
       ListHeaderComponent={
-        header ? <View style={[styles.section, styles.header, widthStyle]}>{header}</View> : null
+        header ? <ListSection style={styles.header}>{header}</ListSection> : null
       }
-      ListEmptyComponent={<View style={[styles.section, styles.empty, widthStyle]}>{empty}</View>}
+      ListEmptyComponent={<ListSection>{empty}</ListSection>}
       ListFooterComponent={
-        <View
-          style={[styles.section, Boolean(footer) && styles.footer, widthStyle, { paddingBottom }]}
-        >
+        <ListSection style={[Boolean(footer) && styles.footer, { paddingBottom }]}>
           {footer}
-        </View>
+        </ListSection>
       }
       style={styles.list}
-      contentContainerStyle={data.length === 0 ? styles.empty : undefined}
     />
   );
 }
@@ -90,7 +95,6 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   header: { paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.md },
-  empty: { flexGrow: 1 },
   firstRow: {
     borderTopStartRadius: RADIUS.card,
     borderTopEndRadius: RADIUS.card,

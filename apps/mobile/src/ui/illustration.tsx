@@ -31,7 +31,7 @@ type PictureName = keyof typeof PICTURES;
 
 interface PictureCardProps {
   name: PictureName;
-  position: 'left' | 'center' | 'right';
+  position: 'tiltedLeft' | 'upright' | 'tiltedRight';
 }
 
 function PictureCard({ name, position }: PictureCardProps) {
@@ -56,9 +56,9 @@ export function Illustration({
   const [left, center, right] = pictures;
   return (
     <View aria-hidden style={styles.container}>
-      <PictureCard name={left} position="left" />
-      <PictureCard name={right} position="right" />
-      <PictureCard name={center} position="center" />
+      <PictureCard name={left} position="tiltedLeft" />
+      <PictureCard name={right} position="tiltedRight" />
+      <PictureCard name={center} position="upright" />
     </View>
   );
 }
@@ -76,8 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     boxShadow: '0 6px 14px rgba(0, 0, 0, 0.12)',
   },
-  left: { top: SPACING.lg, transform: [{ translateX: -94 }, { rotate: '-9deg' }] },
-  center: { top: 0 },
-  right: { top: SPACING.lg, transform: [{ translateX: 94 }, { rotate: '9deg' }] },
+  tiltedLeft: { top: SPACING.lg, transform: [{ translateX: -94 }, { rotate: '-9deg' }] },
+  upright: { top: 0 },
+  tiltedRight: { top: SPACING.lg, transform: [{ translateX: 94 }, { rotate: '9deg' }] },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
 }));

@@ -16,6 +16,10 @@ import { MAX_FONT_SCALE, SPACING } from './tokens';
 import { useFontStyle, type FontWeight } from './typography';
 import { useIsRtl } from './use-interface-language';
 
+// Unlike `Text`, `TextInput` does not resolve its alignment from the layout direction.
+const LTR_ALIGNMENTS = { start: 'left', end: 'right' } as const;
+const RTL_ALIGNMENTS = { start: 'right', end: 'left' } as const;
+
 export type NativeInputProps = Omit<TextInputProps, 'style' | 'children'> & {
   ref?: Ref<TextInputInstance>;
 };
@@ -27,6 +31,7 @@ type InputProps = NativeInputProps & {
   trailing?: ReactNode;
   invalid?: boolean;
   ltr?: boolean;
+  align?: 'start' | 'end';
   weight?: FontWeight;
   frameStyle?: StyleProp<ViewStyle>;
   inputStyle?: StyleProp<TextStyle>;
@@ -40,6 +45,7 @@ export function Input({
   trailing,
   invalid,
   ltr,
+  align = 'start',
   weight,
   frameStyle,
   inputStyle,
@@ -73,10 +79,9 @@ export function Input({
         style={[
           styles.input,
           fontStyle,
-          // Unlike `Text`, `TextInput` does not swap left and right in an RTL layout.
           {
             color: isReadOnly ? colors.textMuted : colors.text,
-            textAlign: isRtl ? 'right' : 'left',
+            textAlign: (isRtl ? RTL_ALIGNMENTS : LTR_ALIGNMENTS)[align],
           },
           inputProps.multiline && [styles.multiline, { lineHeight }],
           ltr && styles.ltr,

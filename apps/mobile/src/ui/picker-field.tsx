@@ -31,18 +31,18 @@ export function PickerField({
   hint,
   disabled = false,
 }: PickerFieldProps) {
+  const displayedText = valueText ?? placeholder;
   const isMuted = disabled || valueText === undefined;
   return (
     <Field label={label} error={error} hint={hint}>
       <Pressable
-        aria-label={label}
-        accessibilityValue={{ text: valueText }}
+        aria-label={displayedText === undefined ? label : `${label}, ${displayedText}`}
         disabled={disabled}
         onPress={onPress}
       >
         <InputFrame icon={icon} invalid={Boolean(error)}>
           <Text color={isMuted ? 'textMuted' : 'text'} style={styles.value}>
-            {valueText ?? placeholder}
+            {displayedText}
           </Text>
           {!disabled && <Icon icon={ChevronDown} size={18} color="textMuted" />}
         </InputFrame>

@@ -13,16 +13,19 @@ const DURATIONS_MS = { success: 2_500, error: 5_000, withAction: 8_000 };
 let activeToast: ToastShowParams | null = null;
 
 function showToast(type: ToastType, message: string, action?: ToastAction): void {
-  activeToast = {
+  const toast: ToastShowParams = {
     type,
     text1: message,
     props: { action },
     visibilityTime: action ? DURATIONS_MS.withAction : DURATIONS_MS[type],
     onHide: () => {
-      activeToast = null;
+      if (activeToast === toast) {
+        activeToast = null;
+      }
     },
   };
-  Toast.show(activeToast);
+  activeToast = toast;
+  Toast.show(toast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 

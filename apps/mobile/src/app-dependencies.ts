@@ -1,9 +1,11 @@
 import { createContext, use } from 'react';
 import type { DeviceLocale } from './adapters/device-locale';
 import type { Haptics } from './adapters/haptics';
+import type { ImageFiles } from './adapters/image-files';
 import type { KeyValueStorage } from './adapters/key-value-storage';
 import type { LayoutDirection } from './adapters/layout-direction';
 import type { NetworkStatus } from './adapters/network-status';
+import type { ShareSheet } from './adapters/share-sheet';
 import type { TokenStorage } from './adapters/token-storage';
 import type { UrlOpener } from './adapters/url-opener';
 
@@ -23,6 +25,8 @@ export interface AppDependencies {
   networkStatus: NetworkStatus;
   haptics: Haptics;
   urlOpener: UrlOpener;
+  imageFiles: ImageFiles;
+  shareSheet: ShareSheet;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);

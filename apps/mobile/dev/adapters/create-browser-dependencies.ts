@@ -2,8 +2,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDeviceLocale } from '../../src/adapters/device-locale';
 import type { AppDependencies } from '../../src/app-dependencies';
 import { readConfig } from '../../src/read-config';
+import { browserImageFiles } from './browser-image-files';
 import { applyBrowserLayoutDirection } from './browser-layout-direction';
 import { browserNetworkStatus } from './browser-network-status';
+import { browserShareSheet } from './browser-share-sheet';
 import { browserKeyValueStorage, browserTokenStorage } from './browser-storage';
 import { browserUrlOpener } from './browser-url-opener';
 
@@ -24,5 +26,7 @@ export function createBrowserDependencies(): AppDependencies {
     networkStatus: browserNetworkStatus,
     haptics: { playConfirmation: () => undefined },
     urlOpener: browserUrlOpener,
+    imageFiles: browserImageFiles,
+    shareSheet: browserShareSheet,
   };
 }

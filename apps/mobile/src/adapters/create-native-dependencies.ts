@@ -5,9 +5,11 @@ import type { AppDependencies } from '../app-dependencies';
 import type { AppConfig } from '../read-config';
 import { getDeviceLocale } from './device-locale';
 import { nativeHaptics } from './haptics';
+import { nativeImageFiles } from './image-files';
 import { nativeKeyValueStorage } from './key-value-storage';
 import { applyNativeLayoutDirection } from './layout-direction';
 import { createNativeNetworkStatus } from './network-status';
+import { nativeShareSheet } from './share-sheet';
 import { nativeTokenStorage } from './token-storage';
 import { nativeUrlOpener } from './url-opener';
 
@@ -27,5 +29,7 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     networkStatus: createNativeNetworkStatus(config.apiBaseUrl),
     haptics: nativeHaptics,
     urlOpener: nativeUrlOpener,
+    imageFiles: nativeImageFiles,
+    shareSheet: nativeShareSheet,
   };
 }

@@ -8,5 +8,6 @@ export async function clearDeviceData(dependencies: AppDependencies): Promise<vo
   await Promise.all([
     ...keys.map((key) => keyValueStorage.removeItem(key)),
     dependencies.clearImageCache(),
+    dependencies.imageFiles.deleteDownloads(),
   ]);
 }

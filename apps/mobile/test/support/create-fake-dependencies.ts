@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CURRENT_TIME } from './current-time';
+import { createFakeImageFiles } from './fake-image-files';
 
 /** In-memory implementations of `AppDependencies`, except `fetch`, which the fake API supplies. */
 export function createFakeDependencies({ token = null, isOnline = true, language = 'en' } = {}) {
@@ -20,6 +21,8 @@ export function createFakeDependencies({ token = null, isOnline = true, language
     keyValueStorage: createFakeKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(isOnline),
     haptics: { playConfirmation: jest.fn() },
+    shareSheet: { openShareSheet: jest.fn(async () => 'chosen') },
+    imageFiles: createFakeImageFiles(),
     urlOpener: { openUrl: jest.fn(async () => 'opened'), openAppSettings: jest.fn(async () => {}) },
   };
 }

@@ -71,7 +71,11 @@ const adapterImportPattern = {
   message: 'Only entry points choose adapters. Read the adapter from the injected dependencies.',
 };
 
-const PHYSICAL_STYLE_PATTERN = '/^(left|right)$|^(margin|padding|border(Top|Bottom)?)(Left|Right)/';
+const STYLE_DEFINITION_SELECTORS = [
+  "CallExpression[callee.name='createThemedStyles']",
+  "CallExpression[callee.object.name='StyleSheet']",
+  'JSXAttribute[name.name=/style$/i]',
+];
 
 const mobileSourceRules = {
   'no-restricted-globals': [
@@ -89,7 +93,10 @@ const mobileSourceRules = {
   'no-restricted-syntax': [
     'error',
     {
-      selector: `ObjectExpression > Property[key.name=${PHYSICAL_STYLE_PATTERN}]`,
+      selector: [
+        'Property[key.name=/^(margin|padding|border(Top|Bottom)?)(Left|Right)/]',
+        `:matches(${STYLE_DEFINITION_SELECTORS.join()}) Property[key.name=/^(left|right)$/][value.type!='ObjectExpression']`,
+      ].join(),
       message: 'Use the start or end style, which is mirrored in right-to-left languages.',
     },
     {

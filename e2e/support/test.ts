@@ -81,11 +81,13 @@ async function storeSession(page, session: { apiUrl: string; token?: string }) {
   });
   await page.goto('/empty.html');
   await page.evaluate(({ apiUrl, token }) => {
-    localStorage.setItem('preview.apiUrl', apiUrl);
+    // Another session represents another device, so it must not find this one's stored data.
+    if (localStorage.getItem('preview.sessionToken') !== token) {
+      localStorage.clear();
+    }
     if (token) {
       localStorage.setItem('preview.sessionToken', token);
-    } else {
-      localStorage.removeItem('preview.sessionToken');
     }
+    localStorage.setItem('preview.apiUrl', apiUrl);
   }, session);
 }

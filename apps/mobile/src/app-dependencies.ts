@@ -5,6 +5,8 @@ import type { ImageFiles } from './adapters/image-files';
 import type { KeyValueStorage } from './adapters/key-value-storage';
 import type { LayoutDirection } from './adapters/layout-direction';
 import type { NetworkStatus } from './adapters/network-status';
+import type { PhotoPicker } from './adapters/photo-picker';
+import type { PhotoStore } from './adapters/photo-store';
 import type { ShareSheet } from './adapters/share-sheet';
 import type { TokenStorage } from './adapters/token-storage';
 import type { UrlOpener } from './adapters/url-opener';
@@ -24,6 +26,8 @@ export interface AppDependencies {
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   haptics: Haptics;
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
   urlOpener: UrlOpener;
   imageFiles: ImageFiles;
   shareSheet: ShareSheet;

@@ -5,6 +5,8 @@ import { readConfig } from '../../src/read-config';
 import { browserImageFiles } from './browser-image-files';
 import { applyBrowserLayoutDirection } from './browser-layout-direction';
 import { browserNetworkStatus } from './browser-network-status';
+import { browserPhotoPicker } from './browser-photo-picker';
+import { browserPhotoStore } from './browser-photo-store';
 import { browserShareSheet } from './browser-share-sheet';
 import { browserKeyValueStorage, browserTokenStorage } from './browser-storage';
 import { browserUrlOpener } from './browser-url-opener';
@@ -25,6 +27,8 @@ export function createBrowserDependencies(): AppDependencies {
     keyValueStorage: browserKeyValueStorage,
     networkStatus: browserNetworkStatus,
     haptics: { playConfirmation: () => undefined },
+    photoPicker: browserPhotoPicker,
+    photoStore: browserPhotoStore,
     urlOpener: browserUrlOpener,
     imageFiles: browserImageFiles,
     shareSheet: browserShareSheet,

@@ -9,6 +9,8 @@ import { nativeImageFiles } from './image-files';
 import { nativeKeyValueStorage } from './key-value-storage';
 import { applyNativeLayoutDirection } from './layout-direction';
 import { createNativeNetworkStatus } from './network-status';
+import { nativePhotoPicker } from './photo-picker';
+import { nativePhotoStore } from './photo-store';
 import { nativeShareSheet } from './share-sheet';
 import { nativeTokenStorage } from './token-storage';
 import { nativeUrlOpener } from './url-opener';
@@ -28,6 +30,8 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     keyValueStorage: nativeKeyValueStorage,
     networkStatus: createNativeNetworkStatus(config.apiBaseUrl),
     haptics: nativeHaptics,
+    photoPicker: nativePhotoPicker,
+    photoStore: nativePhotoStore,
     urlOpener: nativeUrlOpener,
     imageFiles: nativeImageFiles,
     shareSheet: nativeShareSheet,

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { PhotoQueueProvider } from '../features/photos/photo-queue-provider';
 import { MembershipContext } from '../session/membership-context';
 import { useAccountQuery } from '../session/use-account-query';
 import { HeaderlessStack } from './headerless-stack';
@@ -15,7 +16,9 @@ export function MemberLayout() {
   return (
     // The key discards all component state when the user becomes a member of another business.
     <MembershipContext key={membership.member.id} value={membership}>
-      <HeaderlessStack />
+      <PhotoQueueProvider>
+        <HeaderlessStack />
+      </PhotoQueueProvider>
     </MembershipContext>
   );
 }

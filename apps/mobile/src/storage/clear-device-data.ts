@@ -8,6 +8,7 @@ export async function clearDeviceData(dependencies: AppDependencies): Promise<vo
   await Promise.all([
     ...keys.map((key) => keyValueStorage.removeItem(key)),
     dependencies.clearImageCache(),
+    dependencies.photoStore.deleteAllPhotos(),
     dependencies.imageFiles.deleteDownloads(),
   ]);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CURRENT_TIME } from './current-time';
+import { createFakePhotoStore } from './fake-photo-store';
 import { createFakeImageFiles } from './fake-image-files';
 
 /** In-memory implementations of `AppDependencies`, except `fetch`, which the fake API supplies. */
@@ -23,6 +24,8 @@ export function createFakeDependencies({ token = null, isOnline = true, language
     haptics: { playConfirmation: jest.fn() },
     shareSheet: { openShareSheet: jest.fn(async () => 'chosen') },
     imageFiles: createFakeImageFiles(),
+    photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' })) },
+    photoStore: createFakePhotoStore(),
     urlOpener: { openUrl: jest.fn(async () => 'opened'), openAppSettings: jest.fn(async () => {}) },
   };
 }

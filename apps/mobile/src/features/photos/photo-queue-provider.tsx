@@ -1,0 +1,36 @@
+import { t } from '@lingui/core/macro';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useApi } from '../../api/use-api';
+import { useDependencies } from '../../app-dependencies';
+import { showErrorToast } from '../../ui/toast';
+import { getReceiptQueryKey, storeReceipt } from '../receipts/receipt-cache';
+import { PhotoQueueContext } from './photo-queue-context';
+import { createPhotoQueue } from './queue/create-photo-queue';
+
+export function PhotoQueueProvider({ children }: { children: ReactNode }) {
+  const dependencies = useDependencies();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const [photoQueue] = useState(() =>
+    createPhotoQueue({
+      dependencies,
+      api,
+      onDeclared: (receipt) => storeReceipt(queryClient, receipt),
+      onUploaded: (receiptId) =>
+        queryClient.invalidateQueries({ queryKey: getReceiptQueryKey(receiptId) }),
+      onUploadFailed: () =>
+        showErrorToast(t`A photo could not be uploaded. It is kept on this device.`),
+      onEncodingFailed: () =>
+        showErrorToast(t`That photo could not be read. Take it again or choose another.`),
+    }),
+  );
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    void photoQueue.startUploads(abortController.signal);
+    return () => abortController.abort();
+  }, [photoQueue]);
+
+  return <PhotoQueueContext value={photoQueue}>{children}</PhotoQueueContext>;
+}

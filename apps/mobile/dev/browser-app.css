@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A modal focuses its first control, which in a sheet is the full-window backdrop. */
+[role='dialog'] button:empty {
+  outline: none;
+}

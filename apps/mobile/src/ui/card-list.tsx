@@ -49,7 +49,7 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   const contentBottomPadding = useContentBottomPadding();
-  const paddingBottom = hasFloatingAction ? FLOATING_ACTION_INSET : contentBottomPadding;
+  const paddingBottom = contentBottomPadding + (hasFloatingAction ? FLOATING_ACTION_INSET : 0);
 
   function renderRow({ item, index }: { item: Item; index: number }) {
     return (

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
 
 const BUTTON_HEIGHT = 56;
 
-/** The bottom padding that lets a list scroll its last row above the button. */
-export const FLOATING_ACTION_INSET = BUTTON_HEIGHT + 2 * SCREEN_MARGIN;
+/** The extra bottom padding that lets a list scroll its last row above the button. */
+export const FLOATING_ACTION_INSET = BUTTON_HEIGHT + SCREEN_MARGIN;
 
 interface FloatingActionButtonProps {
   label: string;
@@ -16,8 +17,9 @@ interface FloatingActionButtonProps {
 }
 
 export function FloatingActionButton(props: FloatingActionButtonProps) {
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { bottom: insets.bottom + SCREEN_MARGIN }]}>
       <Button {...props} style={styles.button} />
     </View>
   );
@@ -28,7 +30,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: SCREEN_MARGIN,
     end: SCREEN_MARGIN,
-    bottom: SCREEN_MARGIN,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FieldErrorContext } from './field-error-context';
 import { createModalLock, ModalLockContext } from './modal-lock';
@@ -48,21 +49,24 @@ export function Sheet(props: SheetProps) {
       onRequestClose={onClose}
       onDismiss={isDismissing ? finishDismissal : undefined}
     >
-      <ModalLockContext value={nestedLock}>
-        <FieldErrorContext value={null}>
-          <SheetPanel
-            open={visible}
-            title={titleHidden ? undefined : title}
-            fullHeight={layout === 'fill'}
-            onClose={onClose}
-          >
-            <SheetContent layout={layout} footer={footer}>
-              {children}
-            </SheetContent>
-          </SheetPanel>
-        </FieldErrorContext>
-      </ModalLockContext>
-      <ToastHost />
+      {/* The modal covers the tab bar, so the insets of the screen below do not apply. */}
+      <SafeAreaProvider>
+        <ModalLockContext value={nestedLock}>
+          <FieldErrorContext value={null}>
+            <SheetPanel
+              open={visible}
+              title={titleHidden ? undefined : title}
+              fullHeight={layout === 'fill'}
+              onClose={onClose}
+            >
+              <SheetContent layout={layout} footer={footer}>
+                {children}
+              </SheetContent>
+            </SheetPanel>
+          </FieldErrorContext>
+        </ModalLockContext>
+        <ToastHost />
+      </SafeAreaProvider>
     </Modal>
   );
 }

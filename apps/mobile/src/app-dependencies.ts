@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { CrashReporter } from './adapters/crash-reporter';
 import type { DeviceLocale } from './adapters/device-locale';
 import type { Haptics } from './adapters/haptics';
 import type { ImageFiles } from './adapters/image-files';
@@ -25,6 +26,7 @@ export interface AppDependencies {
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
+  crashReporter: CrashReporter;
   haptics: Haptics;
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DependenciesContext, type AppDependencies } from './app-dependencies';
+import { AppErrorBoundary } from './features/crash-reports/app-error-boundary';
 import { SessionContext } from './session/session-context';
 import { useAppInitialization } from './use-app-initialization';
 
@@ -14,6 +15,14 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ dependencies, children }: AppProvidersProps) {
+  return (
+    <AppErrorBoundary crashReporter={dependencies.crashReporter}>
+      <InitializedProviders dependencies={dependencies}>{children}</InitializedProviders>
+    </AppErrorBoundary>
+  );
+}
+
+function InitializedProviders({ dependencies, children }: AppProvidersProps) {
   const initialization = useAppInitialization(dependencies);
   if (initialization.status === 'pending') {
     // The splash screen is still showing.

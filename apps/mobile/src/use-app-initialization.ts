@@ -1,9 +1,11 @@
+import type { Account } from '@shoe-repair/contract/account';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { createQueryClient } from './api/create-query-client';
 import type { AppDependencies } from './app-dependencies';
 import { restoreInterfaceLanguage } from './i18n/interface-language';
+import { ACCOUNT_QUERY_KEY } from './session/account-cache';
 import type { Session } from './session/create-session';
 import { restoreSession } from './session/restore-session';
 import { FONTS } from './ui/fonts';
@@ -28,6 +30,9 @@ async function initializeApp(dependencies: AppDependencies): Promise<AppInitiali
   // The language comes first, because restoring the session can translate an error.
   await restoreInterfaceLanguage(dependencies);
   const queryClient = createQueryClient(dependencies.networkStatus);
+  dependencies.crashReporter.setMemberIdGetter(
+    () => queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY)?.membership?.member.id,
+  );
   const [session] = await Promise.all([
     restoreSession(dependencies, queryClient),
     loadFonts(FONTS),

@@ -10,6 +10,7 @@ import { browserPhotoStore } from './browser-photo-store';
 import { browserShareSheet } from './browser-share-sheet';
 import { browserKeyValueStorage, browserTokenStorage } from './browser-storage';
 import { browserUrlOpener } from './browser-url-opener';
+import { consoleCrashReporter } from './console-crash-reporter';
 
 export function createBrowserDependencies(): AppDependencies {
   // The stored URL lets each browser test point one exported bundle at its own server.
@@ -26,6 +27,7 @@ export function createBrowserDependencies(): AppDependencies {
     tokenStorage: browserTokenStorage,
     keyValueStorage: browserKeyValueStorage,
     networkStatus: browserNetworkStatus,
+    crashReporter: consoleCrashReporter,
     haptics: { playConfirmation: () => undefined },
     photoPicker: browserPhotoPicker,
     photoStore: browserPhotoStore,

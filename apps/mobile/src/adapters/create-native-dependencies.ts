@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import type { AppDependencies } from '../app-dependencies';
 import type { AppConfig } from '../read-config';
+import type { CrashReporter } from './crash-reporter';
 import { getDeviceLocale } from './device-locale';
 import { nativeHaptics } from './haptics';
 import { nativeImageFiles } from './image-files';
@@ -15,7 +16,10 @@ import { nativeShareSheet } from './share-sheet';
 import { nativeTokenStorage } from './token-storage';
 import { nativeUrlOpener } from './url-opener';
 
-export function createNativeDependencies(config: AppConfig): AppDependencies {
+export function createNativeDependencies(
+  config: AppConfig,
+  crashReporter: CrashReporter,
+): AppDependencies {
   return {
     apiBaseUrl: config.apiBaseUrl,
     fetch,
@@ -29,6 +33,7 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     tokenStorage: nativeTokenStorage,
     keyValueStorage: nativeKeyValueStorage,
     networkStatus: createNativeNetworkStatus(config.apiBaseUrl),
+    crashReporter,
     haptics: nativeHaptics,
     photoPicker: nativePhotoPicker,
     photoStore: nativePhotoStore,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CURRENT_TIME } from './current-time';
+import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakePhotoStore } from './fake-photo-store';
 import { createFakeImageFiles } from './fake-image-files';
 
@@ -21,6 +22,7 @@ export function createFakeDependencies({ token = null, isOnline = true, language
     tokenStorage: createFakeTokenStorage(token),
     keyValueStorage: createFakeKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(isOnline),
+    crashReporter: createFakeCrashReporter(),
     haptics: { playConfirmation: jest.fn() },
     shareSheet: { openShareSheet: jest.fn(async () => 'chosen') },
     imageFiles: createFakeImageFiles(),

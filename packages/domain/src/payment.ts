@@ -14,11 +14,25 @@ interface PaymentEntry {
 
 /** Payments minus refunds, without voided rows. */
 export function calculatePaidAmount(payments: readonly PaymentEntry[]): number {
-  return sumAmounts(
-    payments
-      .filter((payment) => payment.voidedAt === null)
-      .map((payment) => (payment.kind === 'refund' ? -payment.amount : payment.amount)),
-  );
+  return sumAmounts(payments.filter((payment) => payment.voidedAt === null).map(getSignedAmount));
+}
+
+/** Negative for a refund. */
+export function getSignedAmount(payment: PaymentEntry): number {
+  return payment.kind === 'refund' ? -payment.amount : payment.amount;
+}
+
+/** Whether `0 ≤ paidAmount ≤ total` still holds after `payments` are voided together. */
+export function isVoidValid(
+  receipt: { total: number; paidAmount: number },
+  payments: readonly PaymentEntry[],
+): boolean {
+  const paidAmount = receipt.paidAmount - calculatePaidAmount(payments);
+  return paidAmount >= 0 && paidAmount <= receipt.total;
+}
+
+export function canGiveChange(method: PaymentMethod): boolean {
+  return method === 'cash';
 }
 
 /** Splits `tenderedAmount` into the part that is recorded and the change. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculatePaidAmount, splitCashTender } from '../src/payment.ts';
+import { calculatePaidAmount, isVoidValid, splitCashTender } from '../src/payment.ts';
 
 test('the paid amount subtracts refunds and ignores voided rows', () => {
   const payments = [
@@ -16,4 +16,15 @@ test.each([
   [5_000, { amount: 5_000, change: 0 }],
 ])('splits cash of %i on a balance of 7000 into %j', (tenderedAmount, expected) => {
   expect(splitCashTender(tenderedAmount, 7_000)).toEqual(expected);
+});
+
+const PAYMENT = { kind: 'payment', amount: 10_000, voidedAt: null };
+const REFUND = { kind: 'refund', amount: 2_000, voidedAt: null };
+
+test.each([
+  ['the payment alone', false, [PAYMENT]],
+  ['the refund alone', false, [REFUND]],
+  ['the payment with its refund', true, [PAYMENT, REFUND]],
+])('after a price cut with a refund, the validity of voiding %s is %s', (_, expected, payments) => {
+  expect(isVoidValid({ total: 8_000, paidAmount: 8_000 }, payments)).toBe(expected);
 });

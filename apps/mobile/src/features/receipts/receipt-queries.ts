@@ -39,20 +39,24 @@ export function useReceiptQuery(receiptId: string) {
   });
 }
 
+/** `recent` is the first page of `all`. Overdue receipts are always listed by status. */
+export type ReceiptListName = Exclude<ReceiptFilter, 'overdue'> | 'recent';
+
 /** `data` holds the rows of all loaded pages. A search keeps the previous rows while it loads. */
-export function useReceiptListQuery(filter: ReceiptFilter, searchQuery: string) {
+export function useReceiptListQuery(listName: ReceiptListName, searchQuery: string) {
   const { callEndpoint } = useApi();
   const today = useToday();
+  const filter = listName === 'recent' ? 'all' : listName;
   // The date in the key reloads a due list at midnight in the business's time zone.
   const date = isDueFilter(filter) ? today : null;
-  const queryKey = [...RECEIPT_LISTS_QUERY_KEY, { filter, searchQuery, date }];
+  const queryKey = [...RECEIPT_LISTS_QUERY_KEY, { listName, searchQuery, date }];
   useRefetchOnFocus(queryKey);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
       callEndpoint(listReceiptsEndpoint, { filter, query: searchQuery, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: (page) => (listName === 'recent' ? null : page.nextCursor),
     placeholderData: searchQuery === '' ? undefined : keepPreviousData,
     select: getRows,
   });

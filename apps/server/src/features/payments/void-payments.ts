@@ -2,7 +2,7 @@ import { ApiError } from '@shoe-repair/contract/api-error';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { voidPaymentsEndpoint } from '@shoe-repair/contract/payments';
 import type { Payment, Receipt } from '@shoe-repair/contract/receipt';
-import { calculatePaidAmount } from '@shoe-repair/domain/payment';
+import { calculatePaidAmount, isVoidValid } from '@shoe-repair/domain/payment';
 import { canVoidPayment } from '@shoe-repair/domain/permissions';
 import { createPermissionError } from '../../http/access.ts';
 import type { MemberContext } from '../../http/context.ts';
@@ -24,7 +24,7 @@ export async function voidPayments(
     getVoidablePayment(context, receipt, id),
   );
   const paidAmount = receipt.paidAmount - calculatePaidAmount(payments);
-  if (paidAmount < 0 || paidAmount > receipt.total) {
+  if (!isVoidValid(receipt, payments)) {
     throw new ApiError(
       'invalidVoid',
       `paid amount ${paidAmount} would be outside 0 to ${receipt.total}`,

@@ -1,0 +1,1 @@
+export { CorrectCustomerScreen as default } from '../../../../features/receipt-detail/correct-customer-screen';

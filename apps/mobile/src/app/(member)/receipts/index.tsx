@@ -1,0 +1,1 @@
+export { AllReceiptsScreen as default } from '../../../features/receipts/all-receipts-screen';

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { QueryView } from '../../api/query-view';
+import { ListSkeleton } from '../../ui/list-skeleton';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { useReceiptQuery } from '../receipts/receipt-queries';
+import { CorrectCustomerForm } from './correct-customer-form';
+
+export function CorrectCustomerScreen() {
+  const { t } = useLingui();
+  const router = useRouter();
+  const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
+  const query = useReceiptQuery(receiptId);
+  const skeleton = (
+    <ScreenScrollView>
+      <ListSkeleton rowCount={2} />
+    </ScreenScrollView>
+  );
+  return (
+    <Screen>
+      <ScreenHeader title={t`Correct name or phone`} onBack={() => router.back()} />
+      <QueryView query={query} skeleton={skeleton}>
+        {(receipt) => <CorrectCustomerForm receipt={receipt} />}
+      </QueryView>
+    </Screen>
+  );
+}

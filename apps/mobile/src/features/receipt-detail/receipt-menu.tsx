@@ -1,0 +1,106 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
+import { canCorrectCustomer, hasPermission } from '@shoe-repair/domain/permissions';
+import { canChangeStatus, canEditReceipt } from '@shoe-repair/domain/receipt-status';
+import { useRouter } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useIsOffline } from '../../api/use-is-offline';
+import { useIsPremium, useMembership } from '../../session/membership-context';
+import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
+import { IconButton } from '../../ui/icon-button';
+import { showErrorToast } from '../../ui/toast';
+import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
+
+interface ReceiptMenuProps {
+  receipt: ReceiptSummary;
+  onCancel: () => void;
+}
+
+export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
+  const { t } = useLingui();
+  const router = useRouter();
+  const { member } = useMembership();
+  const isPremium = useIsPremium();
+  const isOffline = useIsOffline();
+  const changeStatus = useChangeReceiptStatus();
+  const [isVisible, setIsVisible] = useState(false);
+  const { number: receiptNumber, status } = receipt;
+
+  const editRestriction = hasPermission(member, 'editReceipts')
+    ? null
+    : t`Ask the owner for permission to edit receipts.`;
+  const correctionRestriction = canCorrectCustomer(member, receipt)
+    ? null
+    : t`Ask the owner or whoever took this receipt in.`;
+
+  const actions: (SheetAction | false)[] = [
+    canEditReceipt(status) &&
+      restrictAction(editRestriction, {
+        label: t`Edit receipt`,
+        icon: Pencil,
+        onPress: () => router.push(`/receipts/${receipt.id}/edit`),
+      }),
+    restrictAction(correctionRestriction, {
+      label: t`Correct name or phone`,
+      icon: UserPen,
+      onPress: () => router.push(`/receipts/${receipt.id}/customer`),
+    }),
+    {
+      label: t`View customer`,
+      description: isPremium ? undefined : t`This needs Premium.`,
+      icon: UserRound,
+      onPress: () => router.push(isPremium ? `/customers/${receipt.customer.id}` : '/paywall'),
+    },
+    canChangeStatus(status, 'open') && {
+      label: t`Reopen`,
+      description: t`The job needs more work.`,
+      icon: RotateCcw,
+      disabled: isOffline,
+      onPress: () => changeStatus.mutate({ receipt, status: 'open' }),
+    },
+    canChangeStatus(status, 'cancelled') &&
+      restrictAction(editRestriction, {
+        label: t`Cancel receipt`,
+        icon: Ban,
+        destructive: true,
+        onPress: onCancel,
+      }),
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t`More actions`}
+        pending={changeStatus.isPending}
+        onPress={() => setIsVisible(true)}
+      />
+      <ActionSheet
+        visible={isVisible}
+        title={t`Receipt ${receiptNumber}`}
+        actions={actions.filter((action) => action !== false)}
+        onClose={() => setIsVisible(false)}
+      />
+    </>
+  );
+}
+
+/** With a `restriction`, the action stays listed but only explains why it is unavailable. */
+function restrictAction(restriction: string | null, action: SheetAction): SheetAction {
+  if (restriction === null) {
+    return action;
+  }
+  return {
+    label: action.label,
+    description: restriction,
+    icon: Lock,
+    onPress: () => showErrorToast(restriction),
+  };
+}

@@ -13,7 +13,16 @@ const customerMessageSchema = z.object({
   text: z.string(),
   customer: customerContactSchema,
   /** In the order of their numbers. */
-  receipts: z.array(z.object({ id: idSchema, number: z.int() })),
+  receipts: z.array(
+    z.object({
+      id: idSchema,
+      number: z.int(),
+      /** Changes with the receipt's image. Unlike `version`, it covers photo uploads. */
+      revision: z.string(),
+    }),
+  ),
+  /** Photos that are missing from the images because they have not been uploaded. */
+  pendingPhotoCount: z.int(),
 });
 export type CustomerMessage = z.output<typeof customerMessageSchema>;
 

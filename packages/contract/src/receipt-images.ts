@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   bytesSchema,
   createOptionalTextSchema,
+  descriptionSchema,
   idSchema,
   languageSchema,
   nameSchema,
@@ -27,7 +28,7 @@ export const previewReceiptImageEndpoint = {
   input: z.object({
     name: nameSchema,
     phone: createOptionalTextSchema(phoneTextSchema),
-    address: createOptionalTextSchema(notesSchema),
+    address: createOptionalTextSchema(descriptionSchema),
     receiptFooter: createOptionalTextSchema(notesSchema),
     language: languageSchema,
   }),

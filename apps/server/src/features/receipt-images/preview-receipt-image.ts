@@ -2,6 +2,7 @@ import type { Business } from '@shoe-repair/contract/businesses';
 import type { EndpointOutput, ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { previewReceiptImageEndpoint } from '@shoe-repair/contract/receipt-images';
 import { addDays, getCalendarDate } from '@shoe-repair/domain/calendar-date';
+import { parsePhoneNumber } from '@shoe-repair/domain/phone-number';
 import sharp from 'sharp';
 import type { MemberIoContext } from '../../http/context.ts';
 import { createI18n } from '../../i18n.ts';
@@ -17,7 +18,10 @@ export async function previewReceiptImage(
   context: MemberIoContext,
   input: ParsedInput<typeof previewReceiptImageEndpoint>,
 ): Promise<EndpointOutput<typeof previewReceiptImageEndpoint>> {
-  const business = { ...context.business, ...input };
+  // A phone that is still being typed is shown as it is.
+  const parsedPhone = parsePhoneNumber(input.phone ?? '', context.business.countryCode);
+  const phone = parsedPhone.isValid ? parsedPhone.phone : input.phone;
+  const business = { ...context.business, ...input, phone };
   const document = buildReceiptDocument(business, buildSampleReceipt(context, business));
   const png = await runImageTask(() => renderPng(document));
   const { width, height } = await sharp(png).metadata();

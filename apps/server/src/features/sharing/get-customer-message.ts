@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import type {
   CustomerMessage,
@@ -24,9 +25,16 @@ export async function getCustomerMessage(
   if (receipts.some((receipt) => receipt.customer.id !== customer.id)) {
     throw new ApiError('invalidInput', 'receiptIds: must all belong to one customer');
   }
+
+  const photos = receipts.flatMap((receipt) => receipt.items).flatMap((item) => item.photos);
   return {
     text: composeMessage(business, { kind, customerName: customer.name, receipts }),
     customer,
-    receipts: receipts.map(({ id, number }) => ({ id, number })),
+    receipts: receipts.map((receipt) => ({
+      id: receipt.id,
+      number: receipt.number,
+      revision: hash('sha256', JSON.stringify(receipt), 'base64url'),
+    })),
+    pendingPhotoCount: photos.filter((photo) => !photo.isUploaded).length,
   };
 }

@@ -17,12 +17,11 @@ export function createAmountTextSchema(format: Format) {
   });
 }
 
-/** Like `createAmountTextSchema`, but reads blank text and `null` as `null`. */
+/** Like `createAmountTextSchema`, but reads blank text as `null`. */
 export function createOptionalAmountTextSchema(format: Format) {
   return z
     .string()
     .trim()
-    .nullable()
     .transform((text) => (text === '' ? null : text))
     .pipe(createAmountTextSchema(format).nullable());
 }

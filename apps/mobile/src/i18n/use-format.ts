@@ -43,6 +43,8 @@ function createFormat(language: Language, { countryCode, currency, timeZone }: B
   const timeOptions = { hour: 'numeric', minute: '2-digit', timeZone } as const;
   return {
     locale,
+    /** 0 is Sunday. */
+    firstDayOfWeek: new Intl.Locale(locale).getWeekInfo().firstDay % 7,
     getCurrencySymbol: () => getCurrencySymbol(currency, locale),
     formatAmount: (amount: number) => formatAmount(amount, currency, locale),
     formatShortAmount: (amount: number) => formatShortAmount(amount, currency, locale),

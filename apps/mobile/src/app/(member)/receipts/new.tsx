@@ -1,0 +1,1 @@
+export { QuickReceiptScreen as default } from '../../../features/quick-receipt/quick-receipt-screen';

@@ -1,0 +1,46 @@
+import { useLingui } from '@lingui/react/macro';
+import History from 'lucide-react-native/icons/history';
+import { FormProvider } from 'react-hook-form';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { FormScrollView } from '../../ui/form-scroll-view';
+import { ScreenHeader } from '../../ui/screen-header';
+import { CustomerField } from '../receipt-form/customer/customer-field';
+import { DatesField } from '../receipt-form/dates-field';
+import { ItemPriceField } from '../receipt-form/item-price-field';
+import { PaymentFields } from '../receipt-form/payment-fields';
+import { ServiceChipsField } from '../receipt-form/services/service-chips-field';
+import { useReceiptForm } from '../receipt-form/use-receipt-form';
+import { PhotosAndNotes } from './photos-and-notes';
+import { QuickReceiptFooter } from './quick-receipt-footer';
+import { ReceiptBatchRow } from './receipt-batch-row';
+import { useQuickReceiptPersistence } from './stored-quick-receipt';
+import type { QuickReceiptFlow } from './use-quick-receipt-flow';
+
+export function QuickReceiptForm({ flow }: { flow: QuickReceiptFlow }) {
+  const { t } = useLingui();
+  const form = useReceiptForm(flow.initialValues);
+  const isFirstPair = flow.receiptBatch.length === 0;
+  useQuickReceiptPersistence(form, flow.receiptBatch);
+
+  return (
+    <FormProvider {...form}>
+      <ScreenHeader title={isFirstPair ? t`New receipt` : t`Next pair`} onClose={flow.closeForm} />
+      <FormScrollView submitCount={form.formState.submitCount}>
+        {flow.isRestored && (
+          <Banner icon={History} message={t`Your unsaved receipt was restored.`} />
+        )}
+        {!isFirstPair && <ReceiptBatchRow receiptBatch={flow.receiptBatch} />}
+        <CustomerField />
+        <ServiceChipsField itemIndex={0} />
+        <PhotosAndNotes />
+        <DatesField />
+        <Card>
+          <ItemPriceField itemIndex={0} label={t`Total`} />
+          <PaymentFields />
+        </Card>
+      </FormScrollView>
+      <QuickReceiptFooter flow={flow} />
+    </FormProvider>
+  );
+}

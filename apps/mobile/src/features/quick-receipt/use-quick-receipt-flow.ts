@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Receipt } from '@shoe-repair/contract/receipt';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
+import type { QuickReceipt, ReceiptBatch } from './stored-quick-receipt';
+
+/** Route parameters that preselect a saved customer. */
+type CustomerParams = { customerId?: string; customerName?: string; customerPhone?: string };
+
+export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
+
+/** Leads from one pair's form to the next, and from the last one to the share preview. */
+export function useQuickReceiptFlow(stored: QuickReceipt | null) {
+  const { t } = useLingui();
+  const router = useRouter();
+  const { customerId, customerName, customerPhone } = useLocalSearchParams<CustomerParams>();
+  const { createEmptyValues } = useFormValuesFactory();
+  const [current, setCurrent] = useState(() => stored ?? createFirstPair());
+
+  function createFirstPair(): QuickReceipt {
+    const values = createEmptyValues();
+    if (customerId && customerName) {
+      const phone = customerPhone || null;
+      values.customer = { mode: 'saved', id: customerId, name: customerName, phone };
+    }
+    return { values, receiptBatch: [] };
+  }
+
+  /** One message goes to one customer, so a change of customer starts a new batch. */
+  function addToBatch({ id, number, customer }: Receipt): ReceiptBatch {
+    const earlierReceipts = current.receiptBatch.filter((row) => row.customerId === customer.id);
+    return [...earlierReceipts, { id, number, customerId: customer.id }];
+  }
+
+  function startNextPair(receipt: Receipt) {
+    const { number: receiptNumber, orderDate, pickupDate } = receipt;
+    const customer = { mode: 'saved', ...receipt.customer } as const;
+    setCurrent({
+      values: { ...createEmptyValues(), customer, orderDate, pickupDate },
+      receiptBatch: addToBatch(receipt),
+    });
+    AccessibilityInfo.announceForAccessibility(t`Receipt ${receiptNumber} saved`);
+  }
+
+  function shareBatch(receiptBatch: ReceiptBatch) {
+    const receiptIds = receiptBatch.map(({ id }) => id).join(',');
+    router.replace({ pathname: '/share', params: { receiptIds, kind: 'receipt' } });
+  }
+
+  function closeForm() {
+    if (current.receiptBatch.length > 0) {
+      shareBatch(current.receiptBatch);
+    } else {
+      router.back();
+    }
+  }
+
+  return {
+    initialValues: current.values,
+    receiptBatch: current.receiptBatch,
+    isRestored: current === stored,
+    startNextPair,
+    finishBatch: (receipt: Receipt) => shareBatch(addToBatch(receipt)),
+    closeForm,
+  };
+}

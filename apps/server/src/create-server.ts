@@ -5,7 +5,9 @@ import type { ServerDependencies } from './dependencies.ts';
 import { createServerContext } from './http/context.ts';
 import { handleError, handleUnknownRoute } from './http/handle-error.ts';
 import { createLoggerOptions } from './http/logger-options.ts';
+import { registerPageRoutes } from './http/register-page-routes.ts';
 import { registerRoutes } from './http/register-routes.ts';
+import { PAGE_ROUTES } from './page-routes.ts';
 import { ROUTES } from './routes.ts';
 
 /** Closing the returned server waits for the requests in flight, then ends `dependencies.pool`. */
@@ -23,9 +25,15 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
   );
   server.addHook('onClose', () => dependencies.pool.end());
 
-  server.register(helmet);
+  server.register(helmet, {
+    // Pages link only to their own origin, which is plain HTTP when PUBLIC_URL is.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // Under the default, `no-referrer`, browsers submit forms with `Origin: null`.
+    referrerPolicy: { policy: 'same-origin' },
+  });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.register(registerRoutes, { context, routes: ROUTES });
+  server.register(registerPageRoutes, { context, routes: PAGE_ROUTES });
   return server;
 }

@@ -9,7 +9,18 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, details } = convertToApiError(error, request);
+  const { code, message, details } = prepareErrorReply(error, request, reply);
+  reply.send({ code, message, details });
+}
+
+/** Sets the status and headers of `reply` for `error`, and logs a server error. */
+export function prepareErrorReply(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ApiError {
+  const apiError = convertToApiError(error, request);
+  const { code, details } = apiError;
   const httpStatus = HTTP_STATUS_BY_ERROR_CODE[code];
   if (httpStatus >= 500) {
     request.log.error(error);
@@ -17,7 +28,8 @@ export function handleError(
   if (code === 'rateLimited') {
     reply.header('Retry-After', details.retryAfterSeconds);
   }
-  reply.status(httpStatus).send({ code, message, details });
+  reply.status(httpStatus);
+  return apiError;
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

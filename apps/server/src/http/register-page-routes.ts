@@ -1,0 +1,36 @@
+import cookie from '@fastify/cookie';
+import formbody from '@fastify/formbody';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { getPageLanguage } from '../html/get-page-language.ts';
+import { sendErrorPage } from '../html/send-error-page.ts';
+import { createPublicContext, type ServerContext } from './context.ts';
+import { prepareErrorReply } from './handle-error.ts';
+import type { PageRequestParts, PageRoute } from './page-route.ts';
+
+/** The Fastify plugin that serves the web pages. */
+export function registerPageRoutes(
+  server: FastifyInstance,
+  { context, routes }: { context: ServerContext; routes: PageRoute[] },
+): void {
+  server.removeAllContentTypeParsers();
+  server.register(formbody);
+  server.register(cookie);
+  server.setErrorHandler<FastifyError, PageRequestParts>((error, request, reply) => {
+    prepareErrorReply(error, request, reply);
+    return sendErrorPage(reply, getPageLanguage(request));
+  });
+
+  for (const { method, path, handleRequest } of routes) {
+    server.route<PageRequestParts>({
+      method,
+      url: path,
+      async handler(request, reply) {
+        // CSRF protection: browsers send `Origin` with every POST, and a page cannot forge it.
+        if (method === 'POST' && request.headers.origin !== context.publicUrl) {
+          return sendErrorPage(reply.status(403), getPageLanguage(request));
+        }
+        return handleRequest(createPublicContext(context, request), request, reply);
+      },
+    });
+  }
+}

@@ -48,6 +48,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots-phone', testMatch: 'capture-screenshots.ts' },
+    { name: 'screenshots-receipt-images', testMatch: 'capture-receipt-images.ts' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, use]) => ({
       name: `screenshots-${variant}`,
       testMatch: 'capture-screenshots.ts',

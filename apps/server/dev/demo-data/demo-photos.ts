@@ -34,7 +34,7 @@ export async function storeDemoPhoto(
   ]);
 }
 
-async function renderPhoto(
+export async function renderPhoto(
   { illustration, background }: DemoArticle,
   photoIndex: number,
 ): Promise<Buffer> {

@@ -18,6 +18,12 @@ export function createNetworkControls(page: Page) {
     suspend: (endpoint: Endpoint) => interceptEndpoint(endpoint, () => {}),
     /** The endpoint's requests fail without reaching the server. */
     abort: (endpoint: Endpoint) => interceptEndpoint(endpoint, (route) => route.abort()),
+    /** The server handles the endpoint's requests, but its responses never arrive. */
+    dropResponse: (endpoint: Endpoint) =>
+      interceptEndpoint(endpoint, async (route) => {
+        await route.fetch();
+        await route.abort();
+      }),
     reject: (endpoint: Endpoint, code: ApiErrorCode, details = {}) =>
       interceptEndpoint(endpoint, (route) =>
         route.fulfill({
@@ -25,7 +31,7 @@ export function createNetworkControls(page: Page) {
           json: { code, message: code, details },
         }),
       ),
-    /** Undoes `suspend`, `abort` and `reject` for later requests. */
+    /** Removes every interception for later requests. */
     restore: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
     /** Call it after `openApp`, because an offline browser cannot load the preview. */
     setOnline: (isOnline: boolean) => page.context().setOffline(!isOnline),

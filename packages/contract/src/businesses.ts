@@ -13,7 +13,7 @@ import {
   timestampSchema,
 } from './field-schemas.ts';
 
-export const MAX_TURNAROUND_DAYS = 90;
+const MAX_TURNAROUND_DAYS = 90;
 
 const countryCodeSchema = z.enum(COUNTRY_CODES, { error: 'must be an ISO 3166-1 alpha-2 code' });
 const currencySchema = z.string().refine(isCurrency, { error: 'must be an ISO 4217 code' });

@@ -28,7 +28,7 @@ function getExactLengthMessage(characterCount: number): string {
   });
 }
 
-function getMaxLengthMessage(characterCount: number): string {
+export function getMaxLengthMessage(characterCount: number): string {
   return plural(characterCount, {
     one: 'Use at most # character.',
     other: 'Use at most # characters.',

@@ -1,7 +1,6 @@
-import { useLingui } from '@lingui/react/macro';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { ConfirmSheet } from '../ui/confirm-sheet';
+import { DiscardSheet } from './discard-sheet';
 
 /**
  * Asks before the screen is removed with unsaved input, whether by a button, Android's back
@@ -9,7 +8,6 @@ import { ConfirmSheet } from '../ui/confirm-sheet';
  * navigating away after a save.
  */
 export function useDiscardConfirmation(hasUnsavedInput: boolean, onDiscard?: () => void) {
-  const { t } = useLingui();
   const [isRemovalAllowed, setIsRemovalAllowed] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(
@@ -31,13 +29,8 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean, onDiscard?: () 
   }
 
   const discardSheet = (
-    <ConfirmSheet
+    <DiscardSheet
       visible={blockedNavigation !== null && !isRemovalAllowed}
-      title={t`Discard your changes?`}
-      message={t`What you entered has not been saved.`}
-      confirmLabel={t`Discard`}
-      cancelLabel={t`Keep editing`}
-      destructive
       onConfirm={allowRemoval}
       onClose={() => setBlockedNavigation(null)}
       onDismissed={resumeNavigation}

@@ -1,10 +1,11 @@
 import { accountSchema, type Account } from '@shoe-repair/contract/account';
+import type { Member } from '@shoe-repair/contract/team';
 import { t } from '@lingui/core/macro';
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import type { AppDependencies } from '../app-dependencies';
 import { clearDeviceData } from '../storage/clear-device-data';
 import { readStoredJson, writeStoredJson } from '../storage/stored-json';
-import { showErrorToast } from '../ui/toast';
+import { showErrorToast, showSuccessToast } from '../ui/toast';
 
 export const ACCOUNT_QUERY_KEY = ['account'];
 
@@ -28,6 +29,16 @@ export async function updateCachedAccount(
     });
     const businessName = previousMembership.business.name;
     showErrorToast(t`You are no longer a member of ${businessName}.`);
+  } else if (previousMembership && account.membership) {
+    announcePermissionChange(previousMembership.member, account.membership.member);
   }
   await writeStoredJson(dependencies.keyValueStorage, ACCOUNT_STORAGE_KEY, account);
+}
+
+function announcePermissionChange(previousMember: Member, { permissions }: Member): void {
+  if (previousMember.permissions.some((permission) => !permissions.includes(permission))) {
+    showErrorToast(t`The owner changed your permissions. My business shows what you can do now.`);
+  } else if (permissions.length > previousMember.permissions.length) {
+    showSuccessToast(t`The owner gave you new permissions.`);
+  }
 }

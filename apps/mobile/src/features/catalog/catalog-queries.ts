@@ -14,7 +14,12 @@ import { useInterfaceLanguage } from '../../ui/use-interface-language';
 
 export const SERVICES_QUERY_KEY = ['services'];
 
-type ErrorHandler = (error: Error) => void;
+interface ServiceMutationCallbacks {
+  /** Unlike a callback passed to `mutate`, it also runs when the write unmounts the caller's row. */
+  onSaved?: () => void;
+  /** Replaces the error toast. */
+  onError?: (error: Error) => void;
+}
 
 /** `data` is the whole catalog in the interface language, archived services included. */
 export function useServicesQuery() {
@@ -28,35 +33,45 @@ export function useServicesQuery() {
   });
 }
 
-export function useCreateService(onError: ErrorHandler) {
+export function useCreateService(callbacks: ServiceMutationCallbacks) {
   const { callEndpoint } = useApi();
-  const queryClient = useQueryClient();
   const language = useInterfaceLanguage();
-  return useMutation({
-    async mutationFn({ id, ...details }: Pick<Service, 'id' | 'name' | 'listPrice'>) {
-      try {
-        return await callEndpoint(createServiceEndpoint, { id, ...details, language });
-      } catch (error) {
-        if (!hasErrorCode(error, 'idConflict')) {
-          throw error;
-        }
-        // An earlier attempt was saved without a response, and the user has edited the form since.
-        return callEndpoint(updateServiceEndpoint, { serviceId: id, ...details, language });
+
+  async function createService({ id, ...details }: Pick<Service, 'id' | 'name' | 'listPrice'>) {
+    try {
+      return await callEndpoint(createServiceEndpoint, { id, ...details, language });
+    } catch (error) {
+      if (!hasErrorCode(error, 'idConflict')) {
+        throw error;
       }
-    },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SERVICES_QUERY_KEY }),
-    onError,
-  });
+      // An earlier attempt was saved without a response, and the user has edited the form since.
+      return callEndpoint(updateServiceEndpoint, { serviceId: id, ...details, language });
+    }
+  }
+  return useServiceMutation(createService, callbacks);
 }
 
-export function useUpdateService(onError: ErrorHandler = showApiErrorToast) {
+export function useUpdateService(callbacks: ServiceMutationCallbacks = {}) {
   const { callEndpoint } = useApi();
-  const queryClient = useQueryClient();
   const language = useInterfaceLanguage();
-  return useMutation({
-    mutationFn: (changes: Omit<EndpointInput<typeof updateServiceEndpoint>, 'language'>) =>
+  return useServiceMutation(
+    (changes: Omit<EndpointInput<typeof updateServiceEndpoint>, 'language'>) =>
       callEndpoint(updateServiceEndpoint, { ...changes, language }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SERVICES_QUERY_KEY }),
+    callbacks,
+  );
+}
+
+function useServiceMutation<Input>(
+  mutationFn: (input: Input) => Promise<Service>,
+  { onSaved, onError = showApiErrorToast }: ServiceMutationCallbacks,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    async onSuccess() {
+      await queryClient.invalidateQueries({ queryKey: SERVICES_QUERY_KEY });
+      onSaved?.();
+    },
     onError: (error) => onError(error),
   });
 }

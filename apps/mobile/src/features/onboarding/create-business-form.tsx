@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { createBusinessEndpoint } from '@shoe-repair/contract/businesses';
+import { FormProvider } from 'react-hook-form';
 import { useDependencies } from '../../app-dependencies';
 import { FormSelectField } from '../../forms/form-select-field';
 import { FormTextField } from '../../forms/form-text-field';
@@ -27,7 +28,7 @@ export function CreateBusinessForm({ regions }: { regions: Regions }) {
   const { discardSheet } = useDiscardConfirmation(form.formState.isDirty);
 
   return (
-    <>
+    <FormProvider {...form}>
       <FormScrollView submitCount={form.formState.submitCount}>
         <FormTextField
           control={form.control}
@@ -46,7 +47,7 @@ export function CreateBusinessForm({ regions }: { regions: Regions }) {
           autoComplete="name"
           enterKeyHint="done"
         />
-        <RegionFields form={form} regions={regions} deviceLocale={deviceLocale} />
+        <RegionFields regions={regions} defaultSettings={deviceLocale} />
         <FormSelectField
           control={form.control}
           name="language"
@@ -63,6 +64,6 @@ export function CreateBusinessForm({ regions }: { regions: Regions }) {
         />
       </Footer>
       {discardSheet}
-    </>
+    </FormProvider>
   );
 }

@@ -1,27 +1,36 @@
 import { useLingui } from '@lingui/react/macro';
-import type { createBusinessEndpoint } from '@shoe-repair/contract/businesses';
-import type { EndpointInput } from '@shoe-repair/contract/endpoint';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
-import type { DeviceLocale } from '../../adapters/device-locale';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { FormSelectField } from '../../forms/form-select-field';
 import type { Regions } from './onboarding-queries';
 import { getCountryOptions, getCurrencyOptions, getTimeZoneOptions } from './region-options';
-import { suggestRegionSettings } from './suggest-region-settings';
+import { suggestRegionSettings, type RegionSettings } from './suggest-region-settings';
 
 interface RegionFieldsProps {
-  form: UseFormReturn<EndpointInput<typeof createBusinessEndpoint>>;
   regions: Regions;
-  deviceLocale: DeviceLocale;
+  defaultSettings: RegionSettings;
+  isCurrencyLocked?: boolean;
 }
 
-export function RegionFields({ form, regions, deviceLocale }: RegionFieldsProps) {
+/** Requires a `FormProvider` whose form has the fields of `RegionSettings`. */
+export function RegionFields({
+  regions,
+  defaultSettings,
+  isCurrencyLocked = false,
+}: RegionFieldsProps) {
   const { t } = useLingui();
+  const form = useFormContext<Record<keyof RegionSettings, string>>();
   const countryCode = useWatch({ control: form.control, name: 'countryCode' });
 
   function applyCountrySuggestions(chosenCountryCode: string) {
-    const { currency, timeZone } = suggestRegionSettings(regions, deviceLocale, chosenCountryCode);
+    const { currency, timeZone } = suggestRegionSettings(
+      regions,
+      defaultSettings,
+      chosenCountryCode,
+    );
     const options = { shouldValidate: form.formState.isSubmitted };
-    form.setValue('currency', currency, options);
+    if (!isCurrencyLocked) {
+      form.setValue('currency', currency, options);
+    }
     form.setValue('timeZone', timeZone, options);
   }
 
@@ -40,12 +49,13 @@ export function RegionFields({ form, regions, deviceLocale }: RegionFieldsProps)
         label={t`Currency`}
         hint={t`The currency cannot be changed after the first receipt.`}
         options={getCurrencyOptions(regions)}
+        disabled={isCurrencyLocked}
       />
       <FormSelectField
         control={form.control}
         name="timeZone"
         label={t`Time zone`}
-        options={getTimeZoneOptions(regions, countryCode, deviceLocale.timeZone)}
+        options={getTimeZoneOptions(regions, countryCode, defaultSettings.timeZone)}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useApi } from '../../api/use-api';
 import { useDependencies } from '../../app-dependencies';
+import { useSession } from '../../session/session-context';
 import { showErrorToast } from '../../ui/toast';
 import { getReceiptQueryKey, storeReceipt } from '../receipts/receipt-cache';
 import { PhotoQueueContext } from './photo-queue-context';
@@ -11,6 +12,7 @@ import { createPhotoQueue } from './queue/create-photo-queue';
 export function PhotoQueueProvider({ children }: { children: ReactNode }) {
   const dependencies = useDependencies();
   const api = useApi();
+  const { refreshAccount } = useSession();
   const queryClient = useQueryClient();
   const [photoQueue] = useState(() =>
     createPhotoQueue({
@@ -19,8 +21,11 @@ export function PhotoQueueProvider({ children }: { children: ReactNode }) {
       onDeclared: (receipt) => storeReceipt(queryClient, receipt),
       onUploaded: (receiptId) =>
         queryClient.invalidateQueries({ queryKey: getReceiptQueryKey(receiptId) }),
-      onUploadFailed: () =>
-        showErrorToast(t`A photo could not be uploaded. It is kept on this device.`),
+      onUploadFailed() {
+        showErrorToast(t`A photo could not be uploaded. It is kept on this device.`);
+        // Uploads bypass `callEndpoint`, which is what detects an ended session or membership.
+        void refreshAccount();
+      },
       onEncodingFailed: () =>
         showErrorToast(t`That photo could not be read. Take it again or choose another.`),
     }),

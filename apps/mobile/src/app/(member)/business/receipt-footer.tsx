@@ -1,0 +1,1 @@
+export { ReceiptFooterScreen as default } from '../../../features/businesses/receipt-footer-screen';

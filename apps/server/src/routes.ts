@@ -3,6 +3,7 @@ import { authRoutes } from './features/auth/routes.ts';
 import { businessRoutes } from './features/businesses/routes.ts';
 import { catalogRoutes } from './features/catalog/routes.ts';
 import { customerRoutes } from './features/customers/routes.ts';
+import { draftRoutes } from './features/drafts/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { paymentRoutes } from './features/payments/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
@@ -17,6 +18,7 @@ export const ROUTES = [
   ...businessRoutes,
   ...catalogRoutes,
   ...customerRoutes,
+  ...draftRoutes,
   ...healthRoutes,
   ...paymentRoutes,
   ...photoRoutes,

@@ -16,7 +16,7 @@ import {
 } from './field-schemas.ts';
 import { isItemIdentified, isPickupDateValid } from '@shoe-repair/domain/receipt-rules';
 
-export const itemInputSchema = z.object({
+const itemInputSchema = z.object({
   id: idSchema,
   services: z
     .array(z.object({ serviceId: idSchema, price: amountSchema }))
@@ -29,27 +29,34 @@ export const itemInputSchema = z.object({
 });
 export type ItemInput = z.output<typeof itemInputSchema>;
 
-const itemListSchema = z
-  .array(
-    itemInputSchema.refine(isItemIdentified, { error: 'must have a service or a description' }),
-  )
-  .min(1)
-  .max(MAX_ITEMS_PER_RECEIPT)
-  .refine(hasUniqueIds, { error: 'item ids and photo ids must be unique' })
-  .refine((items) => calculateTotal(items) <= MAX_AMOUNT, {
-    error: `total must be at most ${MAX_AMOUNT}`,
-  });
+/** The content of a receipt, without the rules that require it to be complete. */
+export const draftContentSchema = z.object({
+  orderDate: calendarDateSchema,
+  pickupDate: calendarDateSchema,
+  notes: createOptionalTextSchema(notesSchema),
+  items: createItemListSchema(itemInputSchema),
+});
 
 /** The fields that creating and editing a receipt have in common. */
-export const receiptContentSchema = z
-  .object({
-    orderDate: calendarDateSchema,
-    pickupDate: calendarDateSchema,
-    notes: createOptionalTextSchema(notesSchema),
-    items: itemListSchema,
+export const receiptContentSchema = draftContentSchema
+  .extend({
+    items: createItemListSchema(
+      itemInputSchema.refine(isItemIdentified, { error: 'must have a service or a description' }),
+    ),
   })
   .refine(isPickupDateValid, { path: ['pickupDate'], error: 'must not be before orderDate' });
 export type ReceiptContent = z.output<typeof receiptContentSchema>;
+
+function createItemListSchema(itemSchema: typeof itemInputSchema) {
+  return z
+    .array(itemSchema)
+    .min(1)
+    .max(MAX_ITEMS_PER_RECEIPT)
+    .refine(hasUniqueIds, { error: 'item ids and photo ids must be unique' })
+    .refine((items) => calculateTotal(items) <= MAX_AMOUNT, {
+      error: `total must be at most ${MAX_AMOUNT}`,
+    });
+}
 
 function hasUniqueIds(items: ItemInput[]): boolean {
   const ids = items.flatMap((item) => [item.id, ...item.photoIds]);

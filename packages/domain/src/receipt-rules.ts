@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendar-date.ts';
+import type { ReceiptStatus } from './receipt-status.ts';
 
 export function isPickupDateValid(dates: {
   orderDate: CalendarDate;
@@ -13,4 +14,12 @@ export function isItemIdentified(item: {
   description?: string | null;
 }): boolean {
   return item.services.length > 0 || Boolean(item.description);
+}
+
+/** After handover the price can only be lowered. */
+export function canChangeTotal(
+  receipt: { status: ReceiptStatus; total: number },
+  newTotal: number,
+): boolean {
+  return receipt.status !== 'handedOver' || newTotal <= receipt.total;
 }

@@ -33,10 +33,11 @@ test('every table belongs to a business or is listed as global', async () => {
 test.each([
   ['businesses', 'id'],
   ...tenantTableNames.map((tableName) => [tableName, 'business_id']),
-])('%s has row-level security with one policy on %s', async (tableName, keyColumn) => {
+])('%s has row-level security with one permissive policy on %s', async (tableName, keyColumn) => {
   const policies = await selectRows(sql`
       select rowsecurity as is_enabled, cmd as command, qual as condition, with_check
-      from pg_tables join pg_policies using (schemaname, tablename) where tablename = ${tableName}
+      from pg_tables join pg_policies using (schemaname, tablename)
+      where tablename = ${tableName} and permissive = 'PERMISSIVE'
     `);
 
   expect(policies).toEqual([

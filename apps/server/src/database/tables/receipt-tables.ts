@@ -1,6 +1,8 @@
+import type { CustomerContact } from '@shoe-repair/contract/customers';
 import type { ItemService } from '@shoe-repair/contract/receipt';
 import type { ReceiptChange } from '@shoe-repair/contract/receipt-event';
 import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
+import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
 import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
 import type { ReceiptStatus } from '@shoe-repair/domain/receipt-status';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
@@ -41,6 +43,11 @@ export interface ReceiptTables {
     updatedAt: Timestamp;
     readyAt: Timestamp | null;
     handedOverAt: Timestamp | null;
+    draftPosition: JSONColumnType<DraftPosition | null, string | null, string | null>;
+    /** A typed customer, who is created only when the draft is finished. */
+    draftCustomer: JSONColumnType<Omit<CustomerContact, 'id'> | null, string | null, string | null>;
+    /** The hash of the draft's last save, to recognize a repeated request. */
+    draftRequestHash: string | null;
   };
   items: TenantKey & {
     receiptId: string;

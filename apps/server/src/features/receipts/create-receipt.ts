@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import type { Receipt } from '@shoe-repair/contract/receipt';
+import type { Item, Receipt } from '@shoe-repair/contract/receipt';
 import type { createReceiptEndpoint } from '@shoe-repair/contract/receipts';
 import { calculateTotal } from '@shoe-repair/domain/receipt-totals';
 import { assertPremium } from '../../http/access.ts';
@@ -10,46 +10,42 @@ import { recordPayment } from '../payments/record-payment.ts';
 import { allocateReceiptNumber } from './allocate-receipt-number.ts';
 import { getReceipt } from './get-receipt.ts';
 import { insertReceiptEvent, isRepeatedRequest } from './receipt-events.ts';
-import { saveItems } from './save-items.ts';
+import { saveReceiptContent } from './save-receipt-content.ts';
+
+type CreateReceiptInput = ParsedInput<typeof createReceiptEndpoint>;
 
 export async function createReceipt(
   context: MemberContext,
-  input: ParsedInput<typeof createReceiptEndpoint>,
+  input: CreateReceiptInput,
 ): Promise<Receipt> {
-  const { transaction, business, member, currentTime } = context;
-  const { id, orderDate, pickupDate, notes, items, payment } = input;
-  const request = { id, input };
-
   await lockBusiness(context);
-  if (await isRepeatedRequest(context, request)) {
-    return getReceipt(context, id);
+  if (await isRepeatedRequest(context, { id: input.id, input })) {
+    return getReceipt(context, input.id);
   }
-  if (items.length > 1) {
-    assertPremium(business);
+  if (input.items.length > 1) {
+    assertPremium(context.business);
   }
+  return issueReceipt(context, input);
+}
 
-  const total = calculateTotal(items);
-  await transaction
-    .insertInto('receipts')
-    .values({
-      businessId: business.id,
-      id,
-      number: await allocateReceiptNumber(context),
-      status: 'open',
-      customerId: await resolveCustomerId(context, input.customer),
-      orderDate,
-      pickupDate,
-      notes,
-      total,
-      createdBy: member.id,
-      createdAt: currentTime,
-      updatedAt: currentTime,
-    })
-    .execute();
-  await saveItems(context, { id, items: [] }, items);
-  await insertReceiptEvent(context, id, { type: 'created' }, request);
+/** Saves `input` as an open receipt, over `storedDraft` if given. The caller holds `lockBusiness`. */
+export async function issueReceipt(
+  context: MemberContext,
+  input: CreateReceiptInput,
+  storedDraft?: { items: Item[] },
+): Promise<Receipt> {
+  const { id, items, payment } = input;
+  await saveReceiptContent(context, storedDraft, input, {
+    status: 'open',
+    number: await allocateReceiptNumber(context),
+    customerId: await resolveCustomerId(context, input.customer),
+    draftPosition: null,
+    draftCustomer: null,
+    draftRequestHash: null,
+  });
+  await insertReceiptEvent(context, id, { type: 'created' }, { id, input });
   if (payment) {
-    await recordPayment(context, { id, balance: total, paidAmount: 0 }, payment);
+    await recordPayment(context, { id, balance: calculateTotal(items), paidAmount: 0 }, payment);
   }
   return getReceipt(context, id);
 }

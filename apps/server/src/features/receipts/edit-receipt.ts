@@ -4,6 +4,7 @@ import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { Receipt } from '@shoe-repair/contract/receipt';
 import { EDITABLE_FIELDS } from '@shoe-repair/contract/receipt-event';
 import type { editReceiptEndpoint } from '@shoe-repair/contract/receipts';
+import { canChangeTotal } from '@shoe-repair/domain/receipt-rules';
 import { canEditReceipt } from '@shoe-repair/domain/receipt-status';
 import { calculateRefundDue, calculateTotal } from '@shoe-repair/domain/receipt-totals';
 import { assertPremium } from '../../http/access.ts';
@@ -74,7 +75,7 @@ function assertItemChangeAllowed(
 }
 
 function assertTotalChangeAllowed(receipt: Receipt, total: number, refundAmount: number): void {
-  if (receipt.status === 'handedOver' && total > receipt.total) {
+  if (!canChangeTotal(receipt, total)) {
     throw new ApiError('priceIncreaseAfterHandover', `total ${total} exceeds ${receipt.total}`);
   }
   const refundDue = calculateRefundDue(receipt.paidAmount, total);

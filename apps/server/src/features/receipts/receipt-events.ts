@@ -46,7 +46,7 @@ export async function isRepeatedRequest(
   return event !== undefined;
 }
 
-function hashInput(input: object): string {
+export function hashInput(input: object): string {
   // zod emits keys in schema order, so equal inputs serialize identically.
   return hash('sha256', JSON.stringify(input), 'base64url');
 }

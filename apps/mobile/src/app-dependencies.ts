@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Billing } from './adapters/billing';
 import type { CrashReporter } from './adapters/crash-reporter';
 import type { DeviceLocale } from './adapters/device-locale';
 import type { Haptics } from './adapters/haptics';
@@ -31,6 +32,7 @@ export interface AppDependencies {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   urlOpener: UrlOpener;
+  billing: Billing;
   imageFiles: ImageFiles;
   shareSheet: ShareSheet;
 }

@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
+export const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
+
 const configSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   PUBLIC_URL: z
@@ -27,11 +31,21 @@ const configSchema = z.object({
     .default([]),
 });
 
-export type Config = z.output<typeof configSchema>;
+const stripeVariables = {
+  STRIPE_SECRET_KEY: z.string().regex(/^[rs]k_\S+$/, 'must start with sk_ or rk_'),
+  STRIPE_WEBHOOK_SECRET: z.string().regex(/^whsec_\S+$/, 'must start with whsec_'),
+  STRIPE_PRICE_ID: z.string().regex(/^price_\S+$/, 'must start with price_'),
+};
+
+const configWithStripeSchema = configSchema.extend(stripeVariables);
+
+export type Config = z.output<typeof configSchema | typeof configWithStripeSchema>;
 
 /** Throws one error that names every missing or invalid variable, without its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = configSchema.safeParse(environment);
+  // Billing is optional, but one Stripe variable makes the others required.
+  const usesStripe = Object.keys(stripeVariables).some((name) => environment[name]);
+  const result = (usesStripe ? configWithStripeSchema : configSchema).safeParse(environment);
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`invalid environment variables:\n${lines.join('\n')}`);

@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import { MAX_JSON_BODY_BYTES } from '@shoe-repair/domain/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies.ts';
+import { registerBillingWebhook } from './features/billing/register-billing-webhook.ts';
 import { createServerContext } from './http/context.ts';
 import { handleError, handleUnknownRoute } from './http/handle-error.ts';
 import { createLoggerOptions } from './http/logger-options.ts';
@@ -35,5 +36,6 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
   server.setNotFoundHandler(handleUnknownRoute);
   server.register(registerRoutes, { context, routes: ROUTES });
   server.register(registerPageRoutes, { context, routes: PAGE_ROUTES });
+  server.register(registerBillingWebhook, { context });
   return server;
 }

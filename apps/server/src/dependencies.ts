@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { BillingProvider } from './adapters/billing-provider.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import type { PhotoStorage } from './adapters/photo-storage.ts';
 
@@ -7,6 +8,8 @@ export interface ServerDependencies {
   pool: pg.Pool;
   mailer: Mailer;
   photoStorage: PhotoStorage;
+  /** `null` makes purchases unavailable. */
+  billingProvider: BillingProvider | null;
   getCurrentTime: () => Date;
   logStream: { write: (line: string) => void };
   authSecret: string;

@@ -1,5 +1,7 @@
+import { accountDeletionRoutes } from './features/account-deletion/routes.ts';
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { billingRoutes } from './features/billing/routes.ts';
 import { businessRoutes } from './features/businesses/routes.ts';
 import { catalogRoutes } from './features/catalog/routes.ts';
 import { customerRoutes } from './features/customers/routes.ts';
@@ -13,8 +15,10 @@ import { sharingRoutes } from './features/sharing/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
 
 export const ROUTES = [
+  ...accountDeletionRoutes,
   ...accountRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...businessRoutes,
   ...catalogRoutes,
   ...customerRoutes,

@@ -27,10 +27,12 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   priceIncreaseAfterHandover: 409,
   phoneInUse: 409,
   photoLimitExceeded: 409,
+  subscriptionExists: 409,
   payloadTooLarge: 413,
   rateLimited: 429,
   internalError: 500,
   mailUnavailable: 503,
+  billingUnavailable: 503,
   // The client raises these two itself: no response arrived, or it did not match the contract.
   networkUnavailable: 503,
   invalidResponse: 502,

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { createHostedBilling } from '../../src/adapters/billing';
 import { getDeviceLocale } from '../../src/adapters/device-locale';
 import type { AppDependencies } from '../../src/app-dependencies';
 import { readConfig } from '../../src/read-config';
@@ -32,6 +33,7 @@ export function createBrowserDependencies(): AppDependencies {
     photoPicker: browserPhotoPicker,
     photoStore: browserPhotoStore,
     urlOpener: browserUrlOpener,
+    billing: createHostedBilling(browserUrlOpener.openUrl),
     imageFiles: browserImageFiles,
     shareSheet: browserShareSheet,
   };

@@ -9,6 +9,7 @@ import { nativeHaptics } from './haptics';
 import { nativeImageFiles } from './image-files';
 import { nativeKeyValueStorage } from './key-value-storage';
 import { applyNativeLayoutDirection } from './layout-direction';
+import { nativeBilling } from './native-billing';
 import { createNativeNetworkStatus } from './network-status';
 import { nativePhotoPicker } from './photo-picker';
 import { nativePhotoStore } from './photo-store';
@@ -38,6 +39,7 @@ export function createNativeDependencies(
     photoPicker: nativePhotoPicker,
     photoStore: nativePhotoStore,
     urlOpener: nativeUrlOpener,
+    billing: nativeBilling,
     imageFiles: nativeImageFiles,
     shareSheet: nativeShareSheet,
   };

@@ -31,10 +31,12 @@ const ERROR_MESSAGES: Record<ApiErrorCode, MessageDescriptor> = {
   priceIncreaseAfterHandover: msg`After handover, the price can only be lowered.`,
   phoneInUse: msg`Another customer already has this phone number.`,
   photoLimitExceeded: msg`This item has no room for more photos.`,
+  subscriptionExists: msg`This business already has a subscription.`,
   payloadTooLarge: msg`That is too large to send.`,
   rateLimited: msg`Too many attempts. Wait a while and try again.`,
   internalError: msg`Something went wrong. Try again.`,
   mailUnavailable: msg`The email could not be sent. Try again in a moment.`,
+  billingUnavailable: msg`The payment service cannot be reached. Try again in a moment.`,
   networkUnavailable: msg`The server cannot be reached. Check your connection.`,
   invalidResponse: msg`The server's answer could not be read. Try again, or update the app.`,
 };

@@ -28,6 +28,10 @@ export function createFakeDependencies({ token = null, isOnline = true, language
     imageFiles: createFakeImageFiles(),
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' })) },
     photoStore: createFakePhotoStore(),
+    billing: {
+      startPurchase: jest.fn(async () => {}),
+      manageSubscription: jest.fn(async () => {}),
+    },
     urlOpener: { openUrl: jest.fn(async () => 'opened'), openAppSettings: jest.fn(async () => {}) },
   };
 }

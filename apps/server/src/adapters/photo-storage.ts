@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -9,6 +10,8 @@ export interface PhotoStorage {
   readFile: (storagePath: string) => Promise<Buffer>;
   /** Deletes a file, or a directory with its content. A missing path is not an error. */
   deletePath: (storagePath: string) => Promise<void>;
+  /** Yields the path of every file below a directory. A missing directory has none. */
+  listFiles: (storagePath: string) => AsyncIterable<string>;
 }
 
 export function createFilePhotoStorage(rootDirectory: string): PhotoStorage {
@@ -26,5 +29,20 @@ export function createFilePhotoStorage(rootDirectory: string): PhotoStorage {
     deletePath(storagePath) {
       return fs.rm(path.join(rootDirectory, storagePath), { recursive: true, force: true });
     },
+    listFiles: (storagePath) => listFiles(rootDirectory, storagePath),
   };
+}
+
+/** Reads one directory at a time, because a recursive `readdir` holds every path in memory. */
+async function* listFiles(rootDirectory: string, storagePath: string): AsyncIterable<string> {
+  const directory = path.join(rootDirectory, storagePath);
+  const entries = existsSync(directory) ? await fs.readdir(directory, { withFileTypes: true }) : [];
+  for (const entry of entries) {
+    const entryPath = `${storagePath}/${entry.name}`;
+    if (entry.isDirectory()) {
+      yield* listFiles(rootDirectory, entryPath);
+    } else if (entry.isFile()) {
+      yield entryPath;
+    }
+  }
 }

@@ -1,10 +1,13 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/account-tables.ts';
+import type { BillingTables } from './tables/billing-tables.ts';
+import type { CleanupTables } from './tables/cleanup-tables.ts';
 import type { ReceiptTables } from './tables/receipt-tables.ts';
 import type { TeamTables } from './tables/team-tables.ts';
 
-export interface Tables extends AccountTables, ReceiptTables, TeamTables {}
+export interface Tables
+  extends AccountTables, BillingTables, CleanupTables, ReceiptTables, TeamTables {}
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 

@@ -8,8 +8,11 @@ import { createOwner } from '../support/users.ts';
 
 const GLOBAL_TABLE_NAMES = [
   'email_codes',
+  'job_runs',
   'kysely_migration',
   'kysely_migration_lock',
+  'orphaned_files',
+  'pending_erasures',
   'rate_limits',
   'sessions',
   'users',

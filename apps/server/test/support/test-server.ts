@@ -4,6 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import { allowPreviewOrigin } from '../../dev/allow-preview-origin.ts';
+import { createFakeBillingProvider } from '../../dev/billing/fake-billing-provider.ts';
+import { registerFakeBillingPages } from '../../dev/billing/register-fake-billing-pages.ts';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -37,25 +39,29 @@ export async function startTestServer(dependencyOverrides = {}) {
   await migrateDatabase(storage.databaseUrl);
 
   const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
   const clock = createFakeClock();
+  const fakeBillingProvider = createFakeBillingProvider(url, clock.getCurrentTime);
   const logLines = [];
   const dependencies = {
     pool: createPool(storage.databaseUrl),
     mailer: createFakeMailer(),
     photoStorage: createFilePhotoStorage(storage.photoDirectory),
+    billingProvider: fakeBillingProvider,
     getCurrentTime: clock.getCurrentTime,
     logStream: { write: (line) => logLines.push(line) },
     authSecret: 'test-secret',
-    publicUrl: `http://127.0.0.1:${port}`,
+    publicUrl: url,
     trustedProxies: ['127.0.0.1'],
     ...dependencyOverrides,
   };
   const server = createServer(dependencies);
   allowPreviewOrigin(server);
+  server.register(registerFakeBillingPages, { provider: fakeBillingProvider });
   await server.listen({ host: '127.0.0.1', port });
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
     databaseUrl: storage.databaseUrl,
     photoDirectory: storage.photoDirectory,
     /** Bypasses row-level security. */

@@ -1,9 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
-import { Illustration } from '../../ui/illustration';
-import { Tag } from '../../ui/tag';
 import { openPaywall } from './open-paywall';
+import { PremiumIllustration } from './premium-illustration';
 
 interface PremiumLockedStateProps {
   title: string;
@@ -17,17 +15,8 @@ export function PremiumLockedState({ title, message }: PremiumLockedStateProps) 
     <EmptyState
       title={title}
       message={message}
-      illustration={
-        <View style={styles.illustration}>
-          <Illustration pictures={['womansBoot', 'handbag', 'runningShoe']} />
-          <Tag label={t`Premium`} />
-        </View>
-      }
+      illustration={<PremiumIllustration />}
       action={{ label: t`See Premium`, variant: 'accent', onPress: openPaywall }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { alignItems: 'center' },
-});

@@ -10,6 +10,8 @@ export interface AccountTables {
     email: string;
     language: Language;
     createdAt: Timestamp;
+    /** The end of the withdrawal period of the user's deletion request. */
+    erasureAt: Timestamp | null;
   };
   emailCodes: {
     email: string;

@@ -3,6 +3,7 @@ import { ApiError } from '@shoe-repair/contract/api-error';
 import type { Business, createBusinessEndpoint } from '@shoe-repair/contract/businesses';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { UserContext } from '../../http/context.ts';
+import { clearErasureTime } from '../account-deletion/withdraw-deletion.ts';
 import { lockMembership } from '../account/lock-membership.ts';
 import { BUILT_IN_SERVICE_KEYS } from '../catalog/built-in-services.ts';
 import { BUSINESS_COLUMNS, convertToBusiness } from './business-row.ts';
@@ -23,6 +24,9 @@ export function createBusiness(
         `user is an employee of business ${membership.business.id}`,
       );
     }
+
+    // An earlier deletion request was not confirmed for this business, so it must not erase it.
+    await clearErasureTime(transaction, user.id);
 
     const businessId = randomUUID();
     const row = await transaction

@@ -65,11 +65,7 @@ export function MessageCard({ text, onChangeText }: MessageCardProps) {
           inputStyle={[styles.input, { writingDirection: direction }]}
         />
       ) : (
-        <Pressable
-          accessibilityHint={t`Edit message`}
-          onPress={() => setIsEditing(true)}
-          style={{ direction }}
-        >
+        <Pressable accessibilityHint={t`Edit message`} onPress={() => setIsEditing(true)}>
           <Text style={{ writingDirection: direction }}>{text}</Text>
         </Pressable>
       )}

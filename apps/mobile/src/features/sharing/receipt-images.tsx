@@ -35,6 +35,7 @@ export function ReceiptImages({ message, query }: ReceiptImagesProps) {
     <>
       <ScrollView
         horizontal
+        tabIndex={0}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}

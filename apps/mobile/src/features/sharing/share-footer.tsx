@@ -39,13 +39,6 @@ export function ShareFooter({ text, phone, imagesQuery, onMessageOpened }: Share
     return shareImages(imageUris, text);
   }
 
-  const saveButtonProps = {
-    icon: Download,
-    label: t`Save image`,
-    disabled: !imagesQuery.data,
-    onPress: () => imagesQuery.data && saveImages(imagesQuery.data),
-  };
-
   return (
     <Footer>
       {phone ? (
@@ -62,21 +55,26 @@ export function ShareFooter({ text, phone, imagesQuery, onMessageOpened }: Share
             label={t`SMS`}
             onPress={() => reportIfOpened('sms', openSms(phone, text))}
           />
-          <IconButton shape="button" {...saveButtonProps} />
         </ButtonRow>
       ) : (
-        <>
-          <Text variant="small" color="textMuted" align="center">
-            <Trans>This customer has no phone number.</Trans>
-          </Text>
-          <Button variant="secondary" {...saveButtonProps} />
-        </>
+        <Text variant="small" color="textMuted" align="center">
+          <Trans>This customer has no phone number.</Trans>
+        </Text>
       )}
-      <Button
-        icon={Share}
-        label={t`Share`}
-        onPress={() => reportIfOpened('shareSheet', openShareSheet())}
-      />
+      <ButtonRow>
+        <IconButton
+          shape="button"
+          icon={Download}
+          label={t`Save image`}
+          disabled={!imagesQuery.data}
+          onPress={() => imagesQuery.data && saveImages(imagesQuery.data)}
+        />
+        <Button
+          icon={Share}
+          label={t`Share`}
+          onPress={() => reportIfOpened('shareSheet', openShareSheet())}
+        />
+      </ButtonRow>
     </Footer>
   );
 }

@@ -1,3 +1,4 @@
+import './intl-polyfills';
 import type { Business } from '@shoe-repair/contract/businesses';
 import {
   formatCalendarDate,

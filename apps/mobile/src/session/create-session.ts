@@ -47,15 +47,20 @@ export function createSession(
   }
 
   async function startSession(token: string): Promise<void> {
+    // A late response or an interrupted sign-out can leave data of the previous user behind.
+    await clearCaches();
     await dependencies.tokenStorage.writeToken(token);
     tokenStore.setState(token);
   }
 
   async function endSession(): Promise<void> {
     tokenStore.setState(null);
+    await Promise.all([dependencies.tokenStorage.deleteToken(), clearCaches()]);
+  }
+
+  function clearCaches(): Promise<void> {
     queryClient.clear();
-    await dependencies.tokenStorage.deleteToken();
-    await clearDeviceData(dependencies);
+    return clearDeviceData(dependencies);
   }
 
   function handleApiError(error: unknown): void {

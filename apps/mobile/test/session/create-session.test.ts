@@ -70,6 +70,15 @@ test('ending the session keeps only the language', async () => {
   expect(await dependencies.keyValueStorage.getAllKeys()).toEqual(['language']);
 });
 
+test('starting a session clears what the previous user left behind', async () => {
+  const { session, queryClient, dependencies } = await createMemberSession();
+
+  await session.startSession('second-token');
+
+  expect(queryClient.getQueryData(['customers'])).toBeUndefined();
+  expect(await dependencies.keyValueStorage.getItem('unsavedForm')).toBeNull();
+});
+
 test('an account that arrives after the session ended is not stored', async () => {
   const { api, session, dependencies } = await createMemberSession();
   const resolveAccount = api.defer(getAccountEndpoint);

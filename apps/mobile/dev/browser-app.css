@@ -12,3 +12,8 @@ textarea {
 [role='dialog'] button:empty {
   outline: none;
 }
+
+/* The browser's drag and drop would cancel a swipe that starts on an image. */
+img {
+  -webkit-user-drag: none;
+}

@@ -1,18 +1,27 @@
-import type { PhotoPicker } from '../../src/adapters/photo-picker';
+import type { PhotoPicker, PickerResult } from '../../src/adapters/photo-picker';
+
+/** Storing `denied` under this key simulates a refused permission. */
+const PERMISSION_KEY = 'preview.photoPermission';
 
 /** Opens the browser's file dialog for both the camera and the gallery. */
 export const browserPhotoPicker: PhotoPicker = {
-  pickPhotos: (source) =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = 'image/*';
-      input.multiple = source === 'gallery';
-      input.addEventListener('cancel', () => resolve({ status: 'cancelled' }));
-      input.addEventListener('change', () => {
-        const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
-        resolve({ status: 'picked', uris });
-      });
-      input.click();
-    }),
+  async pickPhotos(source) {
+    if (localStorage.getItem(PERMISSION_KEY) === 'denied') {
+      return { status: 'permissionDenied' };
+    }
+    return openFileDialog({ multiple: source === 'gallery' });
+  },
 };
+
+function openFileDialog({ multiple }: { multiple: boolean }): Promise<PickerResult> {
+  const input = document.createElement('input');
+  Object.assign(input, { type: 'file', accept: 'image/*', multiple });
+  return new Promise((resolve) => {
+    input.addEventListener('cancel', () => resolve({ status: 'cancelled' }));
+    input.addEventListener('change', () => {
+      const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
+      resolve({ status: 'picked', uris });
+    });
+    input.click();
+  });
+}

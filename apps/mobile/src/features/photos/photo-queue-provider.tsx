@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { hasErrorCode } from '@shoe-repair/contract/api-error';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { showApiErrorToast } from '../../api/error-messages';
 import { useApi } from '../../api/use-api';
 import { useDependencies } from '../../app-dependencies';
 import { useSession } from '../../session/session-context';
@@ -21,8 +23,8 @@ export function PhotoQueueProvider({ children }: { children: ReactNode }) {
       onDeclared: (receipt) => storeReceipt(queryClient, receipt),
       onUploaded: (receiptId) =>
         queryClient.invalidateQueries({ queryKey: getReceiptQueryKey(receiptId) }),
-      onUploadFailed() {
-        showErrorToast(t`A photo could not be uploaded. It is kept on this device.`);
+      onUploadFailed(error) {
+        showUploadErrorToast(error);
         // Uploads bypass `callEndpoint`, which is what detects an ended session or membership.
         void refreshAccount();
       },
@@ -38,4 +40,12 @@ export function PhotoQueueProvider({ children }: { children: ReactNode }) {
   }, [photoQueue]);
 
   return <PhotoQueueContext value={photoQueue}>{children}</PhotoQueueContext>;
+}
+
+function showUploadErrorToast(error: unknown): void {
+  if (hasErrorCode(error, 'photoLimitExceeded', 'invalidPhoto')) {
+    showApiErrorToast(error);
+  } else {
+    showErrorToast(t`A photo could not be uploaded. It is kept on this device.`);
+  }
 }

@@ -8,6 +8,6 @@ export interface PhotoQueueOptions {
   onDeclared: (receipt: Receipt) => void;
   onUploaded: (receiptId: string) => void;
   /** Called after the last retry. */
-  onUploadFailed: () => void;
+  onUploadFailed: (error: unknown) => void;
   onEncodingFailed: () => void;
 }

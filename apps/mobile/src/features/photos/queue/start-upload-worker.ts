@@ -47,7 +47,7 @@ export function startUploadWorker(
       photoList.updatePhotos(isSamePhoto, QUEUED_STATE);
     } else if (retryDelay === undefined) {
       photoList.updatePhotos(isSamePhoto, { status: 'failed' });
-      options.onUploadFailed();
+      options.onUploadFailed(error);
     } else {
       const failureCount = photo.failureCount + 1;
       photoList.updatePhotos(isSamePhoto, { status: 'retryScheduled', progress: 0, failureCount });

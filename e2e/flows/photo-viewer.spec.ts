@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+import { openPhotoViewer } from '../support/open-photo-viewer.ts';
+import { test } from '../support/test.ts';
+
+const CENTER = { x: 195, y: 400 };
+
+async function dragHorizontally(page, distance) {
+  await page.mouse.move(CENTER.x - distance / 2, CENTER.y);
+  await page.mouse.down();
+  await page.mouse.move(CENTER.x + distance / 2, CENTER.y, { steps: 10 });
+  await page.mouse.up();
+}
+
+/** Playwright has no multi-touch API, so the touches go through the DevTools protocol. */
+async function pinchOutward(page) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: CENTER.x + offset, y: CENTER.y })),
+    });
+  await sendTouches('touchStart', [-30, 30]);
+  for (const offset of [45, 60, 90, 120, 150]) {
+    await sendTouches('touchMove', [-offset, offset]);
+  }
+  await sendTouches('touchEnd', []);
+}
+
+async function getFirstPhotoBounds(page) {
+  const { x, width } = await page.getByRole('dialog').locator('img').first().boundingBox();
+  return { x: Math.round(x), width: Math.round(width) };
+}
+
+test.beforeEach(({ page, server, openApp, translate }) =>
+  openPhotoViewer({ page, server, openApp, translate }),
+);
+
+test('moves to the next photo on a swipe to the left', async ({ page }) => {
+  await dragHorizontally(page, -300);
+
+  await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
+});
+
+test('zooms in on a double tap', async ({ page }) => {
+  await page.mouse.dblclick(CENTER.x, CENTER.y);
+
+  await expect.poll(() => getFirstPhotoBounds(page)).toMatchObject({ width: 975 });
+});
+
+test('zooms in on a pinch', async ({ page }) => {
+  await pinchOutward(page);
+
+  await expect.poll(async () => (await getFirstPhotoBounds(page)).width).toBeGreaterThan(600);
+});
+
+test('pans a zoomed photo to its edge instead of changing the photo', async ({ page }) => {
+  await page.mouse.dblclick(CENTER.x, CENTER.y);
+  await expect.poll(() => getFirstPhotoBounds(page)).toMatchObject({ width: 975 });
+
+  await dragHorizontally(page, -380);
+
+  await expect.poll(() => getFirstPhotoBounds(page)).toEqual({ x: -585, width: 975 });
+});
+
+test.describe('in Arabic', () => {
+  test.use({ language: 'ar' });
+
+  test('moves to the next photo on a swipe to the right', async ({ page }) => {
+    await dragHorizontally(page, 300);
+
+    const secondTab = page.getByRole('dialog').getByRole('tab').nth(1);
+    await expect(secondTab).toHaveAttribute('aria-selected', 'true');
+  });
+});

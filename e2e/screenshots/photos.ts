@@ -45,6 +45,14 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'photo-limit',
+    async run({ page, server, openApp }) {
+      await openApp(await createOwner(server), '/receipts/new');
+      await pickPhotos(page, 9);
+      await page.getByText('An item can have up to 8 photos.').waitFor();
+    },
+  },
+  {
     name: 'photo-uploading',
     async run(context) {
       await context.network.suspend(uploadPhotoEndpoint);

@@ -1,14 +1,17 @@
-import { globSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { DEMO_ARTICLES } from '../../apps/server/dev/demo-data/demo-content.ts';
+import { renderPhoto } from '../../apps/server/dev/demo-data/demo-photos.ts';
 
-const IMAGE_PATHS = globSync(
-  path.join(import.meta.dirname, '../../apps/mobile/assets/illustrations/*.png'),
-).sort();
+const VIEW_COUNT = 3;
 
-/** Adds `photoCount` distinct photos, at most 9, from the gallery. */
-export function pickPhotos(page: Page, photoCount: number, translate?) {
-  return pickFiles(page, IMAGE_PATHS.slice(0, photoCount), translate);
+/** Adds `photoCount` photos of one shoe from the gallery. */
+export async function pickPhotos(page: Page, photoCount: number, translate?) {
+  const files = await Array.fromAsync({ length: photoCount }, async (_, index) => ({
+    name: `photo-${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await renderPhoto(DEMO_ARTICLES[0], index % VIEW_COUNT),
+  }));
+  await pickFiles(page, files, translate);
 }
 
 /** `files` are paths or `{ name, mimeType, buffer }` objects. */

@@ -12,7 +12,7 @@ import { applyNativeLayoutDirection } from './layout-direction';
 import { nativeBilling } from './native-billing';
 import { createNativeNetworkStatus } from './network-status';
 import { nativePhotoPicker } from './photo-picker';
-import { nativePhotoStore } from './photo-store';
+import { deletePickerFiles, nativePhotoStore } from './photo-store';
 import { nativeShareSheet } from './share-sheet';
 import { nativeTokenStorage } from './token-storage';
 import { nativeUrlOpener } from './url-opener';
@@ -21,6 +21,7 @@ export function createNativeDependencies(
   config: AppConfig,
   crashReporter: CrashReporter,
 ): AppDependencies {
+  deletePickerFiles();
   return {
     apiBaseUrl: config.apiBaseUrl,
     fetch,

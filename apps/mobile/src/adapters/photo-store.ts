@@ -58,12 +58,18 @@ export const nativePhotoStore: PhotoStore = {
   },
 
   async deleteAllPhotos() {
-    const pickerFiles = Paths.cache
-      .list()
-      .filter(({ name }) => name.startsWith(PICKER_FILE_PREFIX));
-    [getPhotoDirectory(), ...pickerFiles].forEach(deleteIfExists);
+    deleteIfExists(getPhotoDirectory());
+    deletePickerFiles();
   },
 };
+
+/** Must not run while the picker is open or a photo is being imported. */
+export function deletePickerFiles(): void {
+  Paths.cache
+    .list()
+    .filter(({ name }) => name.startsWith(PICKER_FILE_PREFIX))
+    .forEach(deleteIfExists);
+}
 
 /** The system may purge the cache directory, but never the document directory. */
 function getPhotoDirectory(): Directory {

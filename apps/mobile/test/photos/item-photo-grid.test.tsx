@@ -1,8 +1,9 @@
 import { getAccountEndpoint } from '@shoe-repair/contract/account';
 import { declarePhotosEndpoint, removePhotoEndpoint } from '@shoe-repair/contract/photos';
-import { getReceiptEndpoint } from '@shoe-repair/contract/receipts';
+import { getReceiptEndpoint, listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../support/builders/build-account';
+import { buildPage } from '../support/builders/build-page';
 import { buildItem, buildPhoto, buildReceipt } from '../support/builders/build-receipt';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -18,6 +19,7 @@ async function renderReceipt(photos, options = {}) {
   function savePhotos(savedPhotos) {
     const savedReceipt = { ...receipt, items: [{ ...item, photos: savedPhotos }] };
     api.respond(getReceiptEndpoint, savedReceipt);
+    api.respond(listReceiptsEndpoint, buildPage([savedReceipt]));
     return savedReceipt;
   }
 
@@ -73,6 +75,19 @@ describe('uploads', () => {
     expect(screen.getByRole('button', { name: /not uploaded/ })).toHaveAccessibleName(
       'Photo 2 of 3, not uploaded',
     );
+  });
+
+  test('shows the flagged photo as the thumbnail of its receipt on Home', async () => {
+    const app = await renderReceipt([buildPhoto()]);
+    app.photoStore.abortUploads('a.jpg');
+    await pickPhotos(app, ['a.jpg']);
+    await screen.findByText('Photo not uploaded', {}, AFTER_ALL_RETRIES);
+    const [{ uri }] = await app.photoStore.listPhotos();
+
+    await app.user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(screen).toHavePathname('/');
+    expect(await screen.findByTestId('photo-thumbnail')).toHaveProp('source', [{ uri }]);
   });
 
   test('uploads a flagged photo on Retry', async () => {

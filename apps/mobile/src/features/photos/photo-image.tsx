@@ -7,6 +7,8 @@ import { useApi } from '../../api/use-api';
 import { usePhotoQueue } from './photo-queue-context';
 import { findPendingPhoto, type PhotoReference } from './photo-status';
 
+export type ImageLoadStatus = 'loading' | 'loaded' | 'failed';
+
 interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError'> {
   photo: PhotoReference;
   size: PhotoSize;

@@ -8,7 +8,7 @@ import { useIsOffline } from '../../api/use-is-offline';
 import { Icon } from '../../ui/icon';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
-import { PhotoImage } from './photo-image';
+import { PhotoImage, type ImageLoadStatus } from './photo-image';
 import { usePhotoStatus, type PhotoReference } from './photo-status';
 import { UploadProgressBar } from './upload-progress-bar';
 
@@ -22,19 +22,22 @@ export function PhotoPreview({ photo, style }: PhotoPreviewProps) {
   const styles = useStyles();
   const status = usePhotoStatus(photo);
   const isOffline = useIsOffline();
-  const [hasLoadError, setHasLoadError] = useState(false);
+  const [loadStatus, setLoadStatus] = useState<ImageLoadStatus>('loading');
   // An image that failed to load is unmounted while offline, so it loads again on reconnection.
-  const hasImage = status !== 'missing' && !(hasLoadError && isOffline);
+  const hasImage = status !== 'missing' && !(loadStatus === 'failed' && isOffline);
 
   return (
     <View style={[styles.frame, style]}>
-      <Icon icon={status === 'missing' ? CloudUpload : ImageIcon} color="textMuted" />
+      {status === 'missing' && <Icon icon={CloudUpload} color="textMuted" />}
+      {status !== 'missing' && loadStatus !== 'loaded' && (
+        <Icon icon={ImageIcon} color="textMuted" />
+      )}
       {hasImage && (
         <PhotoImage
           photo={photo}
           size="thumbnail"
-          onLoad={() => setHasLoadError(false)}
-          onError={() => setHasLoadError(true)}
+          onLoad={() => setLoadStatus('loaded')}
+          onError={() => setLoadStatus('failed')}
         />
       )}
       {status === 'uploading' && !isOffline && <UploadProgressBar photoId={photo.id} />}

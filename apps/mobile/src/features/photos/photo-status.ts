@@ -23,7 +23,7 @@ export function usePhotoStatusCount(photos: PhotoReference[], status: PhotoStatu
   );
 }
 
-export function getPhotoStatus(state: PendingPhotoState, photo: PhotoReference): PhotoStatus {
+function getPhotoStatus(state: PendingPhotoState, photo: PhotoReference): PhotoStatus {
   if (photo.isUploaded || state.uploadedPhotoIds.includes(photo.id)) {
     return 'uploaded';
   }

@@ -20,6 +20,7 @@ export function PhotoThumbnail({
   }
   return (
     <PhotoPreview
+      key={photoId}
       photo={{ id: photoId, receiptId, isUploaded }}
       style={{ width: size, height: size }}
     />

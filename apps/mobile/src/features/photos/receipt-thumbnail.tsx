@@ -1,4 +1,7 @@
 import type { Photo } from '@shoe-repair/contract/receipt';
+import { useStore } from 'zustand';
+import { usePhotoQueue } from './photo-queue-context';
+import { findPendingPhoto } from './photo-status';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 interface ReceiptThumbnailProps {
@@ -6,9 +9,13 @@ interface ReceiptThumbnailProps {
   size?: number;
 }
 
+/** A photo whose upload failed takes precedence, so that a list shows which receipt needs Retry. */
 export function ReceiptThumbnail({ receipt, size }: ReceiptThumbnailProps) {
   const photos = receipt.items.flatMap((item) => item.photos);
-  const photo = photos.find(({ isUploaded }) => isUploaded) ?? photos[0];
+  const failedPhoto = useStore(usePhotoQueue().store, (state) =>
+    photos.find(({ id }) => findPendingPhoto(state, id)?.status === 'failed'),
+  );
+  const photo = failedPhoto ?? photos.find(({ isUploaded }) => isUploaded) ?? photos[0];
   return (
     <PhotoThumbnail
       receiptId={receipt.id}

@@ -8,7 +8,7 @@ import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
 import { useTheme } from '../../../ui/theme';
 import { SCREEN_MARGIN } from '../../../ui/tokens';
-import { PhotoImage } from '../photo-image';
+import { PhotoImage, type ImageLoadStatus } from '../photo-image';
 import { usePhotoStatus, type PhotoReference } from '../photo-status';
 import type { Size } from './viewer-geometry';
 
@@ -24,7 +24,7 @@ export function PhotoFrame({ photo, size, onImageSize }: PhotoFrameProps) {
   const { t } = useLingui();
   const { colors } = useTheme();
   const isMissing = usePhotoStatus(photo) === 'missing';
-  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [loadStatus, setLoadStatus] = useState<ImageLoadStatus>('loading');
 
   function reportImageSize({ source }: ImageLoadEventData) {
     onImageSize({ width: source.width, height: source.height });

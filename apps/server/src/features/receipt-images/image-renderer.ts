@@ -2,16 +2,17 @@ import fs from 'node:fs/promises';
 import type { Language } from '@shoe-repair/domain/language';
 import { Renderer } from '@takumi-rs/core';
 
-/** The registered fonts take 50 MB of this; the rest caches glyphs. */
-const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+/** The registered fonts take 25 MB of this; the rest caches glyphs. */
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 
 const FONT_STYLES_BY_FAMILY = {
   Inter: ['400Regular', '600SemiBold', '700Bold'],
   'Noto Sans Arabic': ['400Regular', '700Bold'],
   'Noto Sans': ['400Regular', '700Bold'],
-  'Noto Sans SC': ['400Regular', '700Bold'],
-  'Noto Sans JP': ['400Regular', '700Bold'],
-  'Noto Sans KR': ['400Regular', '700Bold'],
+  // Bold is synthesized for these three, whose bold files would take another 22 MB.
+  'Noto Sans SC': ['400Regular'],
+  'Noto Sans JP': ['400Regular'],
+  'Noto Sans KR': ['400Regular'],
   'Noto Emoji': ['400Regular'],
 };
 

@@ -3,8 +3,8 @@ import type { ImageSource } from '@takumi-rs/core';
 import { getFontFamilies, imageRenderer, registerFonts } from './image-renderer.ts';
 
 const PIXEL_RATIO = 3;
-/** Bounds the bitmap, here and on the phone, at 24 MB. A long document gets a lower resolution. */
-const MAX_PIXEL_COUNT = 6_000_000;
+/** Bounds the bitmap, here and on the phone, at 16 MB. A long document gets a lower resolution. */
+const MAX_PIXEL_COUNT = 4_000_000;
 
 export interface ImageDocument {
   html: string;

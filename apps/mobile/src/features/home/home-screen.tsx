@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { Screen } from '../../ui/screen';
 import { SplitLayout } from '../../ui/split-layout';
+import { UnsavedReceiptBanner } from '../quick-receipt/unsaved-receipt-banner';
 import { ReceiptDetailPane } from '../receipt-detail/receipt-detail-pane';
 import { EmptyReceiptList } from '../receipts/empty-receipt-list';
 import { ReceiptList } from '../receipts/receipt-list';
@@ -27,6 +28,7 @@ export function HomeScreen() {
   const header = (
     <>
       <HomeTitle />
+      <UnsavedReceiptBanner />
       {!hasNoReceipts && (
         <>
           <ReceiptSearchField value={searchText} onChangeText={setSearchText} />

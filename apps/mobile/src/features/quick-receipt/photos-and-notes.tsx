@@ -30,5 +30,5 @@ export function PhotosAndNotes() {
 }
 
 const styles = StyleSheet.create({
-  noteTile: { flexGrow: 1, minHeight: 64 },
+  noteTile: { flexGrow: 1, flexBasis: 120, minHeight: 64 },
 });

@@ -14,6 +14,7 @@ import { useReceiptForm } from '../receipt-form/use-receipt-form';
 import { PhotosAndNotes } from './photos-and-notes';
 import { QuickReceiptFooter } from './quick-receipt-footer';
 import { ReceiptBatchRow } from './receipt-batch-row';
+import { StepReceiptChip } from './step-receipt-chip';
 import { useQuickReceiptPersistence } from './stored-quick-receipt';
 import type { QuickReceiptFlow } from './use-quick-receipt-flow';
 
@@ -25,7 +26,11 @@ export function QuickReceiptForm({ flow }: { flow: QuickReceiptFlow }) {
 
   return (
     <FormProvider {...form}>
-      <ScreenHeader title={isFirstPair ? t`New receipt` : t`Next pair`} onClose={flow.closeForm} />
+      <ScreenHeader
+        title={isFirstPair ? t`New receipt` : t`Next pair`}
+        onClose={flow.closeForm}
+        actions={isFirstPair && !flow.isRestored && <StepReceiptChip />}
+      />
       <FormScrollView submitCount={form.formState.submitCount}>
         {flow.isRestored && (
           <Banner icon={History} message={t`Your unsaved receipt was restored.`} />

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Receipt } from '@shoe-repair/contract/receipt';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useRouteCustomer } from '../receipt-form/customer/use-route-customer';
 import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
 import type { QuickReceipt, ReceiptBatch } from './stored-quick-receipt';
-
-/** Route parameters that preselect a saved customer. */
-type CustomerParams = { customerId?: string; customerName?: string; customerPhone?: string };
 
 export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
 
@@ -15,18 +13,12 @@ export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
 export function useQuickReceiptFlow(stored: QuickReceipt | null) {
   const { t } = useLingui();
   const router = useRouter();
-  const { customerId, customerName, customerPhone } = useLocalSearchParams<CustomerParams>();
+  const routeCustomer = useRouteCustomer();
   const { createEmptyValues } = useFormValuesFactory();
-  const [current, setCurrent] = useState(() => stored ?? createFirstPair());
-
-  function createFirstPair(): QuickReceipt {
-    const values = createEmptyValues();
-    if (customerId && customerName) {
-      const phone = customerPhone || null;
-      values.customer = { mode: 'saved', id: customerId, name: customerName, phone };
-    }
-    return { values, receiptBatch: [] };
-  }
+  const [current, setCurrent] = useState<QuickReceipt>(
+    () =>
+      stored ?? { values: { ...createEmptyValues(), customer: routeCustomer }, receiptBatch: [] },
+  );
 
   /** One message goes to one customer, so a change of customer starts a new batch. */
   function addToBatch({ id, number, customer }: Receipt): ReceiptBatch {

@@ -5,17 +5,17 @@ import { KeyValueRow } from '../../../ui/key-value-row';
 import { ListRow } from '../../../ui/list-row';
 import { RowGroup } from '../../../ui/row-group';
 import { Tag } from '../../../ui/tag';
+import { summarizeItems } from '../../receipts/summarize-items';
 
 export function SavedReceiptCard({ receipt }: { receipt: Receipt }) {
   const { t } = useLingui();
   const format = useFormat();
-  const serviceNames = receipt.items.flatMap((item) => item.services.map(({ name }) => name));
   return (
     <RowGroup inset>
       <ListRow
         leading={<Tag label={receipt.number} />}
         title={receipt.customer.name}
-        subtitle={serviceNames.join(', ')}
+        subtitle={summarizeItems(receipt.items)}
       />
       <KeyValueRow
         padded

@@ -1,0 +1,1 @@
+export { ResumeDraftScreen as default } from '../../../features/step-receipt/resume-draft-screen';

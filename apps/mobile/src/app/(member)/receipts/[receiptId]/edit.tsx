@@ -1,0 +1,1 @@
+export { EditReceiptScreen as default } from '../../../../features/edit-receipt/edit-receipt-screen';

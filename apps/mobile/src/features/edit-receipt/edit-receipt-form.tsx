@@ -1,0 +1,55 @@
+import type { Receipt } from '@shoe-repair/contract/receipt';
+import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
+import { useState } from 'react';
+import { FormProvider, useFieldArray } from 'react-hook-form';
+import { FormScrollView } from '../../ui/form-scroll-view';
+import { AddItemButton } from '../receipt-form/add-item-button';
+import { DatesField } from '../receipt-form/dates-field';
+import { mergeFormValues } from '../receipt-form/merge-form-values';
+import { NotesField } from '../receipt-form/notes-field';
+import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
+import { useReceiptForm } from '../receipt-form/use-receipt-form';
+import { EditItemFields } from './edit-item-fields';
+import { EditReceiptFooter } from './edit-receipt-footer';
+
+/** Later values of `initialReceipt` are ignored, so that a refetch never replaces typed input. */
+export function EditReceiptForm({ initialReceipt }: { initialReceipt: Receipt }) {
+  const { convertToValues } = useFormValuesFactory();
+  const [baseReceipt, setBaseReceipt] = useState(initialReceipt);
+  const [initialValues] = useState(() => convertToValues(initialReceipt));
+  const form = useReceiptForm(initialValues);
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
+  const canChangeItems = isActiveStatus(baseReceipt.status);
+  const minItemCount = canChangeItems ? 1 : baseReceipt.items.length;
+  const savedPhotos = baseReceipt.items.flatMap((item) => item.photos);
+
+  function rebaseForm(latestReceipt: Receipt) {
+    const values = mergeFormValues(
+      convertToValues(baseReceipt),
+      form.getValues(),
+      convertToValues(latestReceipt),
+    );
+    form.reset(values, { keepDefaultValues: true });
+    setBaseReceipt(latestReceipt);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScrollView submitCount={form.formState.submitCount}>
+        <DatesField />
+        {fields.map(({ id }, itemIndex) => (
+          <EditItemFields
+            key={id}
+            itemIndex={itemIndex}
+            hasHeading={fields.length > 1}
+            savedPhotos={savedPhotos}
+            onRemove={fields.length > minItemCount ? remove : undefined}
+          />
+        ))}
+        {canChangeItems && <AddItemButton itemCount={fields.length} onAdd={append} />}
+        <NotesField />
+      </FormScrollView>
+      <EditReceiptFooter receipt={baseReceipt} onConflict={rebaseForm} />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Photo } from '@shoe-repair/contract/receipt';
+import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
+import { calculateItemPrice } from '@shoe-repair/domain/receipt-totals';
+import { useWatch } from 'react-hook-form';
+import { useFormat } from '../../i18n/use-format';
+import { ListRow } from '../../ui/list-row';
+import { RowGroup } from '../../ui/row-group';
+import { PhotoThumbnail } from '../photos/photo-thumbnail';
+import { formatItemTitle } from '../receipt-form/format-item-title';
+import { parseItemPrices } from '../receipt-form/parse-item-prices';
+import { useReceiptFormContext } from '../receipt-form/use-receipt-form';
+
+interface ItemSummaryListProps {
+  /** The number of items to show, from the first. */
+  itemCount: number;
+  savedPhotos: Photo[];
+  onSelect: (position: DraftPosition) => void;
+}
+
+export function ItemSummaryList({ itemCount, savedPhotos, onSelect }: ItemSummaryListProps) {
+  const format = useFormat();
+  const { control } = useReceiptFormContext();
+  const [draftId, items] = useWatch({ control, name: ['id', 'items'] });
+  return (
+    <RowGroup>
+      {items.slice(0, itemCount).map((item, itemIndex) => {
+        const [photoId] = item.photoIds;
+        const description = item.description.trim();
+        return (
+          <ListRow
+            key={item.id}
+            leading={
+              <PhotoThumbnail
+                receiptId={draftId}
+                photoId={photoId}
+                isUploaded={savedPhotos.find((photo) => photo.id === photoId)?.isUploaded}
+                size={44}
+              />
+            }
+            title={description ? `${itemIndex + 1} · ${description}` : formatItemTitle(itemIndex)}
+            subtitle={item.services.map((service) => service.name).join(', ')}
+            value={format.formatAmount(calculateItemPrice(parseItemPrices(item, format)))}
+            chevron={false}
+            onPress={() => onSelect({ step: 'services', itemIndex })}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

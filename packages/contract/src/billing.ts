@@ -7,9 +7,9 @@ export const BILLING_RETURN_URL = 'shoerepair://paywall';
 const subscriptionSchema = z.object({
   /**
    * - `none`: never bought, or ended.
-   * - `pending`: the first payment is not confirmed.
+   * - `pending`: a payment is not confirmed yet.
    * - `ending`: cancelled with effect from `paidUntil`.
-   * - `pastDue`: a renewal is unpaid.
+   * - `pastDue`: the payment of a renewal failed.
    */
   status: z.enum(['none', 'pending', 'active', 'ending', 'pastDue']),
   paidUntil: timestampSchema.nullable(),

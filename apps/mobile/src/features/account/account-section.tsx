@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { RowGroup } from '../../ui/row-group';
 import { SectionHeader } from '../../ui/section-header';
+import { AccountDeletionRow } from '../account-deletion/account-deletion-row';
 import { InterfaceLanguageRow } from './interface-language-row';
 import { ProfileRow } from './profile-row';
 import { SignOutOtherDevicesRow } from './sign-out-other-devices-row';
@@ -18,6 +19,7 @@ export function AccountSection() {
       <RowGroup>
         <SignOutOtherDevicesRow />
         <SignOutRow />
+        <AccountDeletionRow />
       </RowGroup>
     </>
   );

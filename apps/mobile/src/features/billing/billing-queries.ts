@@ -24,7 +24,8 @@ export function useSubscriptionQuery({ isPolling = false } = {}) {
       return subscription;
     },
     enabled: useIsOwner(),
-    refetchInterval: isPolling && POLL_INTERVAL_MILLISECONDS,
+    // Polling without data would alternate the error state with the skeleton.
+    refetchInterval: ({ state }) => (isPolling && state.data ? POLL_INTERVAL_MILLISECONDS : false),
   });
 }
 

@@ -32,8 +32,8 @@ export function PaywallActions() {
     <Banner
       tone="accent"
       icon={Lock}
-      title={t`Ask the owner.`}
-      message={t`Only the owner can subscribe to Premium.`}
+      title={t`Only the owner can subscribe.`}
+      message={t`To get Premium, ask the owner.`}
     />
   );
 }

@@ -36,7 +36,7 @@ function StatusBanner({ subscription }: { subscription: Subscription }) {
         <Banner
           tone="danger"
           icon={CircleAlert}
-          message={t`The last payment failed. Update your payment method to get Premium back.`}
+          message={t`The last payment failed. Update your payment method.`}
         />
       );
     case 'ending':

@@ -4,6 +4,7 @@ import { useSession } from '../../session/session-context';
 import { LargeTitleHeader } from '../../ui/large-title-header';
 import { Screen } from '../../ui/screen';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { ScheduledDeletionBanner } from '../account-deletion/scheduled-deletion-banner';
 import { AccountSection } from '../account/account-section';
 import { OwnPermissionsSection } from '../team/own-permissions-section';
 import { BusinessCard } from './business-card';
@@ -18,6 +19,7 @@ export function BusinessScreen() {
     <Screen>
       <ScreenScrollView onRefresh={() => refreshAccount()}>
         <LargeTitleHeader title={t`My business`} />
+        <ScheduledDeletionBanner />
         <BusinessCard />
         <BusinessDefaultsSection />
         {isOwner ? <OwnerSection /> : <OwnPermissionsSection />}

@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useAccountQuery } from '../../session/use-account-query';
+import { ButtonRow } from '../../ui/button-row';
 import { IconCircle } from '../../ui/icon-circle';
 import { Illustration } from '../../ui/illustration';
 import { ListRow } from '../../ui/list-row';
@@ -12,6 +13,8 @@ import { Screen } from '../../ui/screen';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { DeleteAccountButton } from '../account-deletion/delete-account-button';
+import { ScheduledDeletionBanner } from '../account-deletion/scheduled-deletion-banner';
 import { SignOutButton } from '../auth/sign-out-button';
 
 export function WelcomeScreen() {
@@ -22,6 +25,7 @@ export function WelcomeScreen() {
   return (
     <Screen>
       <ScreenScrollView>
+        <ScheduledDeletionBanner />
         <View style={styles.content}>
           <Illustration pictures={['hikingBoot', 'handbag', 'womansBoot']} />
           <Text role="heading" variant="title" align="center">
@@ -48,7 +52,10 @@ export function WelcomeScreen() {
           <Text variant="small" color="textMuted" align="center" ltr>
             {email}
           </Text>
-          <SignOutButton />
+          <ButtonRow>
+            <SignOutButton />
+            <DeleteAccountButton />
+          </ButtonRow>
         </View>
       </ScreenScrollView>
     </Screen>

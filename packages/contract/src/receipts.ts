@@ -64,7 +64,6 @@ export const getReceiptCountsEndpoint = {
     due: z.object({ dueToday: z.int(), overdueOpen: z.int(), overdueReady: z.int() }).nullable(),
   }),
 } as const;
-export type ReceiptCounts = z.output<typeof getReceiptCountsEndpoint.output>;
 
 /** Replaces the content. An item or photo that the input omits is removed. */
 export const editReceiptEndpoint = {

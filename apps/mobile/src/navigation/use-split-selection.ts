@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useWindowSizeClass } from '../ui/use-window-size-class';
 
 /**
- * The selection of a `SplitLayout`. `openRow` selects the row on a tablet, and pushes
+ * The selection of a `SplitLayout`. `openRow` selects the row on a tablet, and navigates to
  * `basePath/ID` on a phone. The first `firstRowId` that a tablet receives is selected initially.
  */
 export function useSplitSelection(basePath: string, firstRowId: string | undefined) {
@@ -21,7 +21,7 @@ export function useSplitSelection(basePath: string, firstRowId: string | undefin
       if (isSplit) {
         setDetailId(rowId);
       } else {
-        router.push(`${basePath}/${rowId}`);
+        router.navigate(`${basePath}/${rowId}`);
       }
     },
     [basePath, isSplit, router],

@@ -2,9 +2,11 @@ import { getAccountEndpoint } from '@shoe-repair/contract/account';
 import {
   changeReceiptStatusEndpoint,
   getReceiptCountsEndpoint,
+  getReceiptEndpoint,
   listReceiptsEndpoint,
 } from '@shoe-repair/contract/receipts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildAccount } from '../support/builders/build-account';
 import { buildPage } from '../support/builders/build-page';
 import {
@@ -76,6 +78,15 @@ describe('states', () => {
     ]);
   });
 
+  test('reloads on pull to refresh', async () => {
+    const { api } = await renderReceiptList([buildReceiptSummary()]);
+    api.respond(listReceiptsEndpoint, buildPage([JONAS_RECEIPT]));
+
+    await act(() => RefreshControl.latestRef.props.onRefresh());
+
+    expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
+  });
+
   test('ends the latest receipts with a link to all of them instead of paging', async () => {
     const { api } = await renderReceiptList([buildReceiptSummary()], { nextCursor: 'page-2' });
 
@@ -127,6 +138,16 @@ describe('rows', () => {
     await user.press(screen.getByRole('button', { name: /Maria Lopez/ }));
 
     expect(await screen.findByText('Pickup Tuesday, January 12')).toBeOnTheScreen();
+    expect(screen.getByText('$70.00')).toBeOnTheScreen();
+  });
+
+  test("the row's data stays when the receipt fails to load", async () => {
+    const { api, user } = await renderReceiptList([buildReceiptSummary({ paidAmount: 3_000 })]);
+    api.reject(getReceiptEndpoint, 'networkUnavailable');
+
+    await user.press(screen.getByRole('button', { name: /Maria Lopez/ }));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.getByText('$70.00')).toBeOnTheScreen();
   });
 });

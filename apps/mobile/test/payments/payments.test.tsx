@@ -117,6 +117,16 @@ describe('voiding', () => {
     expect(api.getRequests(voidPaymentsEndpoint)).toEqual([]);
   });
 
+  test('asks before closing with a typed reason', async () => {
+    const { user } = await renderReceipt(buildReceipt({ paidAmount: 3_000 }));
+    await user.press(screen.getByRole('button', { name: 'Void payment of $30.00' }));
+    await user.paste(await screen.findByLabelText('Reason'), 'Card declined');
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('refuses to void a refunded payment alone', async () => {
     const { api, user } = await renderReceipt(refundedReceipt);
     await user.press(screen.getByRole('button', { name: 'Void payment of $100.00' }));

@@ -163,7 +163,7 @@ describe('customer correction', () => {
     await screen.findByText('This number belongs to Jonas Weber');
 
     api.respond(correctReceiptCustomerEndpoint, { ...receipt, customer, version: 2 });
-    await user.press(screen.getByRole('button', { name: 'Move receipt' }));
+    await user.press(screen.getByRole('button', { name: /Move receipt/ }));
 
     await screen.findByText('Receipt moved.');
     expect(api.getRequests(correctReceiptCustomerEndpoint)[1].customer).toEqual({

@@ -1,27 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReceiptCounts } from '@shoe-repair/contract/receipts';
 import { useRouter } from 'expo-router';
 import { useIsPremium } from '../../session/membership-context';
 import { Chip } from '../../ui/chip';
 import { ChipRow } from '../../ui/chip-row';
-import type { ReceiptListName } from '../receipts/receipt-queries';
+import { openPaywall } from '../billing/open-paywall';
+import { useReceiptCountsQuery, type ReceiptListName } from '../receipts/receipt-queries';
 import { RECEIPT_STATUS_LABELS } from '../receipts/receipt-status-labels';
 import { OverdueTabs } from './overdue-tabs';
 
 interface HomeListChipsProps {
   listName: ReceiptListName;
-  counts: ReceiptCounts | undefined;
   onSelect: (listName: ReceiptListName) => void;
 }
 
-export function HomeListChips({ listName, counts, onSelect }: HomeListChipsProps) {
+export function HomeListChips({ listName, onSelect }: HomeListChipsProps) {
   const { t } = useLingui();
   const router = useRouter();
   const isPremium = useIsPremium();
+  const counts = useReceiptCountsQuery().data;
   const dueCounts = counts?.due ?? undefined;
   const isOverdueSelected = listName === 'overdueOpen' || listName === 'overdueReady';
   const hasOnlyLatePickups = dueCounts?.overdueOpen === 0 && dueCounts.overdueReady > 0;
-  const selectDueList = isPremium ? onSelect : () => router.push('/paywall');
+  const selectDueList = isPremium ? onSelect : openPaywall;
 
   return (
     <>
@@ -53,7 +53,7 @@ export function HomeListChips({ listName, counts, onSelect }: HomeListChipsProps
           selected={listName === 'ready'}
           onPress={() => onSelect('ready')}
         />
-        <Chip label={t`All receipts`} onPress={() => router.push('/receipts')} />
+        <Chip label={t`All receipts`} onPress={() => router.navigate('/receipts')} />
       </ChipRow>
       {isOverdueSelected && (
         <OverdueTabs listName={listName} counts={dueCounts} onSelect={onSelect} />

@@ -10,7 +10,6 @@ import { UnsavedReceiptBanner } from '../quick-receipt/unsaved-receipt-banner';
 import { ReceiptDetailPane } from '../receipt-detail/receipt-detail-pane';
 import { EmptyReceiptList } from '../receipts/empty-receipt-list';
 import { ReceiptList } from '../receipts/receipt-list';
-import { useReceiptCountsQuery } from '../receipts/receipt-queries';
 import { ReceiptSearchField } from '../receipts/receipt-search-field';
 import { HomeListChips } from './home-list-chips';
 import { HomeTitle } from './home-title';
@@ -20,7 +19,6 @@ export function HomeScreen() {
   const { t } = useLingui();
   const router = useRouter();
   const { query, listName, selectList, searchText, setSearchText, searchQuery } = useHomeList();
-  const countsQuery = useReceiptCountsQuery();
   const firstReceipt = query.data?.[0];
   const selection = useSplitSelection('/receipts', firstReceipt?.id);
   const hasNoReceipts = listName === 'recent' && query.data?.length === 0;
@@ -32,7 +30,7 @@ export function HomeScreen() {
       {!hasNoReceipts && (
         <>
           <ReceiptSearchField value={searchText} onChangeText={setSearchText} />
-          <HomeListChips listName={listName} counts={countsQuery.data} onSelect={selectList} />
+          <HomeListChips listName={listName} onSelect={selectList} />
         </>
       )}
     </>
@@ -41,7 +39,7 @@ export function HomeScreen() {
     <Button
       label={t`See all receipts`}
       variant="surface"
-      onPress={() => router.push('/receipts')}
+      onPress={() => router.navigate('/receipts')}
     />
   );
 
@@ -55,14 +53,13 @@ export function HomeScreen() {
           empty={<EmptyReceiptList listName={listName} searchQuery={searchQuery} />}
           selectedReceiptId={selection.selectedRowId}
           onOpenReceipt={selection.openRow}
-          onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}
           hasFloatingAction
         />
         {!hasNoReceipts && (
           <FloatingActionButton
             label={t`New receipt`}
             icon={Plus}
-            onPress={() => router.push('/receipts/new')}
+            onPress={() => router.navigate('/receipts/new')}
           />
         )}
       </Screen>

@@ -1,9 +1,10 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import type { Payment } from '@shoe-repair/contract/receipt';
 import { getSignedAmount } from '@shoe-repair/domain/payment';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { IconCircle } from '../../ui/icon-circle';
 import { RowGroup } from '../../ui/row-group';
 import { rowStyles } from '../../ui/row-styles';
@@ -67,11 +68,11 @@ function PaymentRow({ payment, onVoid }: { payment: Payment; onVoid: () => void 
         </View>
       </View>
       {!isVoided && (
-        <Button
-          compact
+        <IconButton
+          icon={Undo2}
           variant="ghost"
-          label={t({ message: 'Void', comment: 'Verb: annul a payment entered by mistake' })}
-          aria-label={
+          color="textMuted"
+          label={
             payment.kind === 'refund' ? t`Void refund of ${amount}` : t`Void payment of ${amount}`
           }
           onPress={onVoid}

@@ -2,6 +2,7 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { voidPaymentsEndpoint } from '@shoe-repair/contract/payments';
 import type { Payment, Receipt } from '@shoe-repair/contract/receipt';
 import { getSignedAmount, isVoidValid } from '@shoe-repair/domain/payment';
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
 import { SaveButton } from '../../forms/save-button';
@@ -26,6 +27,7 @@ interface VoidPaymentFormProps {
   payment: Payment;
   isPermitted: (payment: Payment) => boolean;
   pending: boolean;
+  onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (paymentVoid: PaymentVoid) => void;
 }
 
@@ -34,6 +36,7 @@ export function VoidPaymentForm({
   payment,
   isPermitted,
   pending,
+  onDirtyChange,
   onSubmit,
 }: VoidPaymentFormProps) {
   const { t } = useLingui();
@@ -50,6 +53,12 @@ export function VoidPaymentForm({
   const form = useSchemaForm(schema, { paymentIds: [payment.id], reason: '' });
   const paymentIds = useController({ control: form.control, name: 'paymentIds' });
   const commonReasons = [t`Wrong amount`, t`Wrong method`, t`Entered twice`];
+
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <>

@@ -81,7 +81,8 @@ export function CorrectCustomerForm({ receipt }: { receipt: ReceiptSummary }) {
       </Footer>
       <MoveReceiptSheet
         customer={phoneOwner}
-        onConfirm={({ id }) => correctCustomer.mutate({ receipt, customer: { id } })}
+        onMove={(id) => correctCustomer.mutate({ receipt, customer: { id } })}
+        onEditPhone={() => form.setFocus('phone')}
         onClose={() => setPhoneOwner(null)}
       />
       {discardSheet}

@@ -1,43 +1,39 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CustomerContact } from '@shoe-repair/contract/customers';
-import { useRef } from 'react';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { ActionSheet } from '../../ui/action-sheet';
 
 interface MoveReceiptSheetProps {
   /** The customer who has the typed phone, or `null` while the sheet is closed. */
   customer: CustomerContact | null;
-  /** Called after dismissal, so that the caller's pop transition does not overlap the modal. */
-  onConfirm: (customer: CustomerContact) => void;
+  onMove: (customerId: string) => void;
+  onEditPhone: () => void;
   onClose: () => void;
 }
 
-export function MoveReceiptSheet({ customer, onConfirm, onClose }: MoveReceiptSheetProps) {
+export function MoveReceiptSheet({
+  customer,
+  onMove,
+  onEditPhone,
+  onClose,
+}: MoveReceiptSheetProps) {
   const { t } = useLingui();
-  const confirmedCustomerRef = useRef<CustomerContact>(null);
-  const customerName = customer?.name ?? '';
-
-  function confirmMove() {
-    confirmedCustomerRef.current = customer;
-    onClose();
-  }
-
-  function reportConfirmation() {
-    if (confirmedCustomerRef.current) {
-      onConfirm(confirmedCustomerRef.current);
-      confirmedCustomerRef.current = null;
-    }
-  }
-
+  const { id: customerId = '', name: customerName = '' } = customer ?? {};
   return (
-    <ConfirmSheet
+    <ActionSheet
       visible={customer !== null}
       title={t`This number belongs to ${customerName}`}
-      message={t`If this is their job, move the receipt to them. No name or phone is changed.`}
-      confirmLabel={t`Move receipt`}
-      cancelLabel={t`Keep editing`}
-      onConfirm={confirmMove}
       onClose={onClose}
-      onDismissed={reportConfirmation}
+      actions={[
+        {
+          label: t`Move receipt`,
+          description: t`The job is theirs. No name or phone is changed.`,
+          icon: ArrowRightLeft,
+          onPress: () => onMove(customerId),
+        },
+        { label: t`Enter a different number`, icon: Pencil, onPress: onEditPhone },
+      ]}
     />
   );
 }

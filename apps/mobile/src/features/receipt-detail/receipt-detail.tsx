@@ -1,6 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { QueryView } from '../../api/query-view';
-import { useIsOffline } from '../../api/use-is-offline';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -8,7 +8,8 @@ import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { Tag } from '../../ui/tag';
 import { BalanceCard } from '../payments/balance-card';
 import { PaymentList } from '../payments/payment-list';
-import { useReceiptQuery } from '../receipts/receipt-queries';
+import { findListedReceipt } from '../receipts/receipt-cache';
+import { useReceiptQuery, useRefetchReceipts } from '../receipts/receipt-queries';
 import { ReceiptStatusBadge } from '../receipts/receipt-status-badge';
 import { CustomerCard } from './customer-card';
 import { ItemCards } from './item-cards';
@@ -26,9 +27,11 @@ interface ReceiptDetailProps {
 
 export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
   const query = useReceiptQuery(receiptId);
-  const isOffline = useIsOffline();
+  const queryClient = useQueryClient();
+  const refetchReceipts = useRefetchReceipts();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
-  const receipt = query.data;
+  // A failed query drops its placeholder, but the list row is still worth showing.
+  const receipt = query.data ?? findListedReceipt(queryClient, receiptId);
 
   if (!receipt) {
     return (
@@ -43,8 +46,8 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
     );
   }
 
-  // The placeholder is a list row, which has no payments and no history.
-  const completeQuery = { ...query, data: query.isPlaceholderData ? undefined : receipt };
+  // A list row has no payments and no history.
+  const completeQuery = { ...query, data: query.isPlaceholderData ? undefined : query.data };
   return (
     <Screen>
       <ScreenHeader
@@ -62,7 +65,7 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
           />
         }
       />
-      <ScreenScrollView onRefresh={isOffline ? () => undefined : query.refetch}>
+      <ScreenScrollView onRefresh={refetchReceipts}>
         <CustomerCard receipt={receipt} />
         <ItemCards receipt={receipt} />
         <BalanceCard

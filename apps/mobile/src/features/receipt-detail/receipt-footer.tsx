@@ -25,7 +25,7 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
   const shareButtonProps = {
     icon: Share,
     label: t`Share receipt`,
-    onPress: () => router.push(`/share?receiptIds=${receipt.id}&kind=receipt`),
+    onPress: () => router.navigate(`/share?receiptIds=${receipt.id}&kind=receipt`),
   };
 
   return (
@@ -53,7 +53,7 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
             <Button
               variant="secondary"
               label={t({ message: 'Notify', comment: 'Tell the customer that the job is ready' })}
-              onPress={() => router.push(`/share?receiptIds=${receipt.id}&kind=ready`)}
+              onPress={() => router.navigate(`/share?receiptIds=${receipt.id}&kind=ready`)}
             />
             <Button
               icon={ShoppingBag}

@@ -16,6 +16,7 @@ import { useIsPremium, useMembership } from '../../session/membership-context';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
 import { showErrorToast } from '../../ui/toast';
+import { openPaywall } from '../billing/open-paywall';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
 
 interface ReceiptMenuProps {
@@ -45,18 +46,18 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
       restrictAction(editRestriction, {
         label: t`Edit receipt`,
         icon: Pencil,
-        onPress: () => router.push(`/receipts/${receipt.id}/edit`),
+        onPress: () => router.navigate(`/receipts/${receipt.id}/edit`),
       }),
     restrictAction(correctionRestriction, {
       label: t`Correct name or phone`,
       icon: UserPen,
-      onPress: () => router.push(`/receipts/${receipt.id}/customer`),
+      onPress: () => router.navigate(`/receipts/${receipt.id}/customer`),
     }),
     {
       label: t`View customer`,
       description: isPremium ? undefined : t`This needs Premium.`,
       icon: UserRound,
-      onPress: () => router.push(isPremium ? `/customers/${receipt.customer.id}` : '/paywall'),
+      onPress: isPremium ? () => router.navigate(`/customers/${receipt.customer.id}`) : openPaywall,
     },
     canChangeStatus(status, 'open') && {
       label: t`Reopen`,

@@ -2,13 +2,11 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isDueFilter } from '@shoe-repair/contract/receipts';
-import { useRouter } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Inbox from 'lucide-react-native/icons/inbox';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState } from '../../ui/empty-state';
-import { Illustration } from '../../ui/illustration';
+import { FirstReceiptPrompt } from './first-receipt-prompt';
 import type { ReceiptListName } from './receipt-queries';
 
 const EMPTY_TEXTS: Record<
@@ -52,7 +50,6 @@ interface EmptyReceiptListProps {
 
 export function EmptyReceiptList({ listName, searchQuery }: EmptyReceiptListProps) {
   const { t } = useLingui();
-  const router = useRouter();
 
   if (searchQuery !== '') {
     return (
@@ -64,14 +61,7 @@ export function EmptyReceiptList({ listName, searchQuery }: EmptyReceiptListProp
     );
   }
   if (listName === 'recent' || listName === 'all') {
-    return (
-      <EmptyState
-        illustration={<Illustration pictures={['hikingBoot', 'mansShoe', 'womansBoot']} />}
-        title={t`No receipts yet — create your first`}
-        message={t`A name, a service and a pickup day are all it takes.`}
-        action={{ label: t`New receipt`, icon: Plus, onPress: () => router.push('/receipts/new') }}
-      />
-    );
+    return <FirstReceiptPrompt />;
   }
   const { title, message } = EMPTY_TEXTS[listName];
   return (

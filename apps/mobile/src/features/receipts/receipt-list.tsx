@@ -3,10 +3,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { loadNextPage, NextPageStatus } from '../../api/next-page-status';
 import { QueryView } from '../../api/query-view';
-import { useIsOffline } from '../../api/use-is-offline';
 import { CardList } from '../../ui/card-list';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { HandoverSheet } from '../handover/handover-sheet';
+import { useRefetchReceipts } from './receipt-queries';
 import { ReceiptRow } from './receipt-row';
 
 const ESTIMATED_ROW_HEIGHT = 89;
@@ -22,7 +22,7 @@ interface ReceiptListProps {
   footer?: ReactNode;
   /** Replaces the customer's name on each row. */
   getRowTitle?: (receipt: ReceiptSummary) => string;
-  /** Defaults to refetching `query`. */
+  /** Defaults to refetching the receipt queries. */
   onRefresh?: () => Promise<unknown>;
   hasFloatingAction?: boolean;
 }
@@ -35,10 +35,10 @@ export function ReceiptList({
   selectedReceiptId,
   footer,
   getRowTitle,
-  onRefresh = query.refetch,
+  onRefresh,
   ...listProps
 }: ReceiptListProps) {
-  const isOffline = useIsOffline();
+  const refetchReceipts = useRefetchReceipts();
   const [handoverReceipt, setHandoverReceipt] = useState<ReceiptSummary | null>(null);
   // Offline, the previous search's rows would stay indefinitely and read as this search's results.
   const receipts = query.isPlaceholderData && query.isPaused ? undefined : query.data;
@@ -68,7 +68,7 @@ export function ReceiptList({
           </QueryView>
         }
         footer={query.hasNextPage ? <NextPageStatus query={query} /> : footer}
-        onRefresh={isOffline ? () => undefined : onRefresh}
+        onRefresh={onRefresh ?? refetchReceipts}
         onEndReached={() => loadNextPage(query)}
       />
       <HandoverSheet receipt={handoverReceipt} onClose={() => setHandoverReceipt(null)} />

@@ -21,6 +21,7 @@ import {
   getRows,
   RECEIPT_COUNTS_QUERY_KEY,
   RECEIPT_LISTS_QUERY_KEY,
+  RECEIPTS_QUERY_KEY,
 } from './receipt-cache';
 
 /** While `isPlaceholderData` is true, `data` is the list row with empty `payments` and `events`. */
@@ -70,4 +71,10 @@ export function useReceiptCountsQuery() {
     queryKey: [...RECEIPT_COUNTS_QUERY_KEY, today],
     queryFn: () => callEndpoint(getReceiptCountsEndpoint, {}),
   });
+}
+
+/** For pull to refresh: refetches every mounted receipt query, and resolves at once offline. */
+export function useRefetchReceipts(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ queryKey: RECEIPTS_QUERY_KEY, type: 'active' });
 }

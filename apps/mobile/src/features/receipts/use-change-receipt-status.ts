@@ -21,7 +21,7 @@ export function useChangeReceiptStatus() {
       callEndpoint(changeReceiptStatusEndpoint, { receiptId: receipt.id, eventId, status }),
     onSaved: ({ receipt: { id, number: receiptNumber }, status }) => {
       if (status === 'ready') {
-        router.push(`/share?receiptIds=${id}&kind=ready`);
+        router.navigate(`/share?receiptIds=${id}&kind=ready`);
       } else {
         showSuccessToast(t`Receipt ${receiptNumber} is open again.`);
       }

@@ -11,6 +11,7 @@ import { paymentRoutes } from './features/payments/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
 import { receiptImageRoutes } from './features/receipt-images/routes.ts';
 import { receiptRoutes } from './features/receipts/routes.ts';
+import { reportRoutes } from './features/reports/routes.ts';
 import { sharingRoutes } from './features/sharing/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
 
@@ -28,6 +29,7 @@ export const ROUTES = [
   ...photoRoutes,
   ...receiptImageRoutes,
   ...receiptRoutes,
+  ...reportRoutes,
   ...sharingRoutes,
   ...teamRoutes,
 ];

@@ -29,7 +29,7 @@ export const itemSchema = z.object({
 });
 export type Item = z.output<typeof itemSchema>;
 
-const paymentSchema = z.object({
+export const paymentSchema = z.object({
   id: idSchema,
   kind: z.enum(PAYMENT_KINDS),
   amount: amountSchema,

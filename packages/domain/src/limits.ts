@@ -16,5 +16,7 @@ export const MAX_AMOUNT = 10 ** 12;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
+export const MAX_REPORT_YEARS = 10;
+
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;

@@ -18,7 +18,7 @@ export function calculatePaidAmount(payments: readonly PaymentEntry[]): number {
 }
 
 /** Negative for a refund. */
-export function getSignedAmount(payment: PaymentEntry): number {
+export function getSignedAmount(payment: Pick<PaymentEntry, 'kind' | 'amount'>): number {
   return payment.kind === 'refund' ? -payment.amount : payment.amount;
 }
 

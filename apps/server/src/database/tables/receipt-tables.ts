@@ -24,6 +24,7 @@ export interface ReceiptTables {
     phone: string | null;
     reversedPhone: GeneratedAlways<string | null>;
     notes: string | null;
+    version: Generated<number>;
     isImported: Generated<boolean>;
     createdAt: Timestamp;
   };
@@ -38,6 +39,10 @@ export interface ReceiptTables {
     notes: string | null;
     total: number;
     paidAmount: Generated<number>;
+    /** 0 for a draft and for a cancelled receipt. */
+    balance: GeneratedAlways<number>;
+    /** The distinct services of the items, denormalized so that a report does not read `items`. */
+    serviceIds: Generated<string[]>;
     createdBy: string;
     createdAt: Timestamp;
     updatedAt: Timestamp;

@@ -7,6 +7,7 @@ import type { Page } from '@shoe-repair/contract/pagination';
 import { parseSearchQuery } from '@shoe-repair/domain/search-query';
 import type { MemberContext } from '../../http/context.ts';
 import { matchCustomer } from './match-customer.ts';
+import { selectReceiptCount } from './select-customers.ts';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -21,16 +22,7 @@ export async function listCustomerSuggestions(
   const data = await transaction
     .selectFrom('customers')
     .select(['id', 'name', 'phone'])
-    .select((customer) =>
-      customer
-        .selectFrom('receipts')
-        .select(customer.fn.countAll<number>().as('count'))
-        .whereRef('receipts.customerId', '=', 'customers.id')
-        .where('receipts.number', 'is not', null)
-        .$asScalar()
-        .$notNull()
-        .as('receiptCount'),
-    )
+    .select(selectReceiptCount)
     .where(matchCustomer(searchQuery))
     .orderBy('searchName')
     .limit(MAX_SUGGESTION_COUNT)

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import type { CustomerInput } from '@shoe-repair/contract/customers';
-import { normalizeSearchText } from '@shoe-repair/domain/search-text';
 import type { MemberContext } from '../../http/context.ts';
 import { findCustomerByPhone, requireValidPhone } from './customer-phone.ts';
+import { insertCustomer } from './insert-customer.ts';
 
 /**
  * Returns the id of the customer that `input` refers to, creating them if needed. A known phone
@@ -13,7 +13,7 @@ export async function resolveCustomerId(
   context: MemberContext,
   input: CustomerInput,
 ): Promise<string> {
-  const { transaction, business, currentTime } = context;
+  const { transaction, business } = context;
   if ('id' in input) {
     await transaction
       .selectFrom('customers')
@@ -31,16 +31,6 @@ export async function resolveCustomerId(
     return existingCustomer.id;
   }
   const id = randomUUID();
-  await transaction
-    .insertInto('customers')
-    .values({
-      businessId: business.id,
-      id,
-      name: input.name,
-      searchName: normalizeSearchText(input.name),
-      phone,
-      createdAt: currentTime,
-    })
-    .execute();
+  await insertCustomer(context, { id, name: input.name, phone });
   return id;
 }

@@ -47,6 +47,20 @@ export async function saveItems(
       input.photoIds,
     );
   }
+  await saveServiceIds(context, receipt.id, itemInputs);
+}
+
+async function saveServiceIds(
+  { transaction }: MemberContext,
+  receiptId: string,
+  items: ItemInput[],
+): Promise<void> {
+  const serviceIds = items.flatMap((item) => item.services.map((service) => service.serviceId));
+  await transaction
+    .updateTable('receipts')
+    .set({ serviceIds: [...new Set(serviceIds)].sort() })
+    .where('id', '=', receiptId)
+    .execute();
 }
 
 /** A service that is already on the item keeps its stored name, even after a rename. */

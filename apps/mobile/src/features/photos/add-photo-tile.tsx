@@ -17,15 +17,16 @@ interface AddPhotoTileProps {
 export function AddPhotoTile({ photoCount, onPress, style }: AddPhotoTileProps) {
   const { t } = useLingui();
   const backgroundColor = useControlColor();
+  const countText = `${photoCount}/${MAX_PHOTOS_PER_ITEM}`;
   return (
     <Pressable
-      aria-label={t`Add photo`}
+      aria-label={[t`Add photo`, countText].join(' ')}
       onPress={onPress}
       style={[styles.tile, { backgroundColor }, style]}
     >
       <Icon icon={Camera} size={22} />
       <Text variant="caption" weight="medium" tabular ltr>
-        {`${photoCount}/${MAX_PHOTOS_PER_ITEM}`}
+        {countText}
       </Text>
     </Pressable>
   );

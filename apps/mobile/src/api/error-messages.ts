@@ -20,7 +20,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, MessageDescriptor> = {
   inviteAlreadyUsed: msg`Someone has already joined with this code. You can remove them from the team.`,
   memberIsOwner: msg`The owner always keeps full access.`,
   serviceNameInUse: msg`You already have a service with this name.`,
-  currencyLocked: msg`The currency cannot be changed after the first receipt.`,
+  currencyLocked: msg`The currency cannot be changed once there is a receipt or a draft.`,
   idConflict: msg`This was already saved with different details. Check what was saved.`,
   versionConflict: msg`Someone else changed this in the meantime. Check it and try again.`,
   invalidStatus: msg`The receipt's status has changed, so this is no longer possible.`,

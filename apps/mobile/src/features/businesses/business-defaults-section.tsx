@@ -18,7 +18,7 @@ export function BusinessDefaultsSection() {
       <BusinessSettingCard
         setting="turnaroundDays"
         label={t({ message: 'Usual turnaround', comment: 'Days from drop-off to pickup' })}
-        sheetTitle={t`How long does a job usually take?`}
+        sheetTitle={t`When is a pair from today usually ready?`}
         options={getTurnaroundOptions(business.turnaroundDays, today, format)}
       />
       <BusinessSettingCard

@@ -18,7 +18,7 @@ export function getTurnaroundOptions(
       return {
         value: dayCount,
         label: plural(dayCount, { 0: 'Same day', one: '# day', other: '# days' }),
-        description: t`Taken in today, pickup ${pickupDate}`,
+        description: t`Pickup ${pickupDate}`,
       };
     });
 }

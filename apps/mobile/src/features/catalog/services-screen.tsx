@@ -40,7 +40,7 @@ export function ServicesScreen() {
               <EmptyState
                 icon={Hammer}
                 title={t`Every service is archived`}
-                message={t`New receipts need a service to choose from. One has to be added or restored.`}
+                message={t`Services that are added or restored appear here and on new receipts.`}
               />
             )}
           </QueryView>

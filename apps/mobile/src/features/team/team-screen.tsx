@@ -55,7 +55,7 @@ function TeamSections({ members, invites }: Team) {
         <EmptyState
           illustration={<Illustration pictures={['runningShoe', 'hikingBoot', 'flatShoe']} />}
           title={t`It's just you so far`}
-          message={t`Employees sign in with their own email, and you choose what each of them can do.`}
+          message={t`Employees get their own sign-in, and you choose what they can do.`}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { getPageLanguage } from '../html/get-page-language.ts';
 import { sendErrorPage } from '../html/send-error-page.ts';
 import { createPublicContext, type ServerContext } from './context.ts';
 import { prepareErrorReply } from './handle-error.ts';
-import type { PageRequestParts, PageRoute } from './page-route.ts';
+import type { PageRequest, PageRequestParts, PageRoute } from './page-route.ts';
 
 /** The Fastify plugin that serves the web pages. */
 export function registerPageRoutes(
@@ -25,12 +25,16 @@ export function registerPageRoutes(
       method,
       url: path,
       async handler(request, reply) {
-        // CSRF protection: browsers send `Origin` with every POST, and a page cannot forge it.
-        if (method === 'POST' && request.headers.origin !== context.publicUrl) {
+        if (method === 'POST' && !isSameOriginRequest(request, context.publicUrl)) {
           return sendErrorPage(reply.status(403), getPageLanguage(request));
         }
         return handleRequest(createPublicContext(context, request), request, reply);
       },
     });
   }
+}
+
+/** CSRF protection: a page can forge neither header. Older browsers send only `Origin`. */
+function isSameOriginRequest({ headers }: PageRequest, publicUrl: string): boolean {
+  return headers['sec-fetch-site'] === 'same-origin' || headers.origin === publicUrl;
 }

@@ -37,6 +37,15 @@ test('signing out revokes the session', async () => {
   });
 });
 
+test('accepts a same-origin form whose Origin is hidden by a referrer policy', async () => {
+  const response = await requestPage(server, 'POST', '/account/sign-in-code', {
+    form: { email: generateEmail() },
+    headers: { Origin: 'null', 'Sec-Fetch-Site': 'same-origin' },
+  });
+
+  expect(response.status).toBe(200);
+});
+
 test('keeps an invalid email in the form, as text', async () => {
   const response = await submitEmail('"><b>lena');
 

@@ -63,7 +63,7 @@ test.each(webRoutes.filter(({ rule }) => rule === 'providerSignature'))(
 
 test.each(formRoutes)('$method $path rejects a form from another origin', async ({ path }) => {
   const { token } = await signIn(server);
-  const headers = { Origin: 'https://other.example.com' };
+  const headers = { Origin: 'https://other.example.com', 'Sec-Fetch-Site': 'same-site' };
 
   const response = await requestPage(server, 'POST', path, { token, headers });
 

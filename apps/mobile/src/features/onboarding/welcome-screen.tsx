@@ -25,7 +25,6 @@ export function WelcomeScreen() {
   return (
     <Screen>
       <ScreenScrollView>
-        <ScheduledDeletionBanner />
         <View style={styles.content}>
           <Illustration pictures={['hikingBoot', 'handbag', 'womansBoot']} />
           <Text role="heading" variant="title" align="center">
@@ -47,6 +46,7 @@ export function WelcomeScreen() {
               onPress={() => router.navigate('/join-business')}
             />
           </RowGroup>
+          <ScheduledDeletionBanner />
         </View>
         <View>
           <Text variant="small" color="textMuted" align="center" ltr>

@@ -9,7 +9,9 @@ export function sendSignInPage(context: PublicPageContext, error?: unknown): Fas
   const { reply, language, i18n, form } = context;
   return sendPage(reply, 'account/sign-in', language, {
     title: i18n._('Your account'),
-    introduction: i18n._('Sign in to sign out a lost phone or to delete your account.'),
+    introduction: i18n._(
+      'Here you can sign out a lost phone or delete your account. Use the same email as in the app.',
+    ),
     emailLabel: i18n._('Email'),
     email: form.email ?? '',
     error: error && prepareFormError(context, error, i18n._('Enter a valid email address.')),

@@ -49,16 +49,17 @@ export function refreshReceipt(queryClient: QueryClient, receiptId: string): Pro
   return queryClient.invalidateQueries({ queryKey: getReceiptQueryKey(receiptId) });
 }
 
-/** Returns the newest version of the receipt that any cached list holds. */
+/** Returns the newest cached list row of the receipt, with empty `payments` and `events`. */
 export function findListedReceipt(
   queryClient: QueryClient,
   receiptId: string,
-): ReceiptSummary | undefined {
-  return queryClient
+): Receipt | undefined {
+  const [summary] = queryClient
     .getQueriesData<ReceiptPages>({ queryKey: RECEIPT_LISTS_QUERY_KEY })
     .flatMap(([, list]) => (list ? getRows(list) : []))
     .filter((row) => row.id === receiptId)
-    .sort((first, second) => second.version - first.version)[0];
+    .sort((first, second) => second.version - first.version);
+  return summary && { ...summary, payments: [], events: [] };
 }
 
 export function getRows(list: ReceiptPages): ReceiptSummary[] {

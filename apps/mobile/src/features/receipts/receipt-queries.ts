@@ -1,4 +1,3 @@
-import type { Receipt } from '@shoe-repair/contract/receipt';
 import {
   getReceiptCountsEndpoint,
   getReceiptEndpoint,
@@ -33,10 +32,7 @@ export function useReceiptQuery(receiptId: string) {
   return useQuery({
     queryKey,
     queryFn: () => callEndpoint(getReceiptEndpoint, { receiptId }),
-    placeholderData: (): Receipt | undefined => {
-      const summary = findListedReceipt(queryClient, receiptId);
-      return summary && { ...summary, payments: [], events: [] };
-    },
+    placeholderData: () => findListedReceipt(queryClient, receiptId),
   });
 }
 

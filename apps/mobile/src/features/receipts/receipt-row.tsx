@@ -1,7 +1,7 @@
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Pressable } from '../../ui/pressable';
 import { rowStyles } from '../../ui/row-styles';
 import { Tag } from '../../ui/tag';
@@ -14,6 +14,9 @@ import { DueBadge } from './due-badge';
 import { NextActionButton } from './next-action-button';
 import { ReceiptStatusBadge } from './receipt-status-badge';
 import { summarizeItems } from './summarize-items';
+
+const REGULAR_PHONE_WIDTH = 375;
+const NARROW_THUMBNAIL_SIZE = 48;
 
 interface ReceiptRowProps {
   receipt: ReceiptSummary;
@@ -33,6 +36,7 @@ export const ReceiptRow = memo(function ReceiptRow({
   onHandOver,
 }: ReceiptRowProps) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < REGULAR_PHONE_WIDTH;
   const hasNextAction = isActiveStatus(receipt.status);
   return (
     <View style={[rowStyles.container, selected && styles.selected]}>
@@ -41,7 +45,7 @@ export const ReceiptRow = memo(function ReceiptRow({
         onPress={() => onOpen(receipt.id)}
         style={[rowStyles.content, styles.content, hasNextAction && styles.contentBeforeAction]}
       >
-        <ReceiptThumbnail receipt={receipt} />
+        <ReceiptThumbnail receipt={receipt} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
         <View style={styles.lines}>
           <View style={styles.line}>
             <Tag label={receipt.number} />

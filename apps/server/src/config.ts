@@ -6,13 +6,15 @@ export const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
 
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .transform((url) => new URL(url).origin);
+
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
-    .transform((url) => new URL(url).origin),
+  PUBLIC_URL: originSchema,
   PHOTO_DIRECTORY: z.string().min(1),
   AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
   HOST: z.string().min(1).default('127.0.0.1'),
@@ -35,6 +37,7 @@ const stripeVariables = {
   STRIPE_SECRET_KEY: z.string().regex(/^[rs]k_\S+$/, 'must start with sk_ or rk_'),
   STRIPE_WEBHOOK_SECRET: z.string().regex(/^whsec_\S+$/, 'must start with whsec_'),
   STRIPE_PRICE_ID: z.string().regex(/^price_\S+$/, 'must start with price_'),
+  STRIPE_API_URL: originSchema.default('https://api.stripe.com'),
 };
 
 const configWithStripeSchema = configSchema.extend(stripeVariables);

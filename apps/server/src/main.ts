@@ -13,6 +13,7 @@ await migrateDatabase(config.DATABASE_URL);
 const billingProvider =
   'STRIPE_SECRET_KEY' in config
     ? createStripeBillingProvider({
+        apiUrl: config.STRIPE_API_URL,
         secretKey: config.STRIPE_SECRET_KEY,
         webhookSecret: config.STRIPE_WEBHOOK_SECRET,
         priceId: config.STRIPE_PRICE_ID,

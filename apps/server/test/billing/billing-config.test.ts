@@ -36,6 +36,7 @@ describe('parseConfig', () => {
     ['STRIPE_WEBHOOK_SECRET', undefined],
     ['STRIPE_SECRET_KEY', 'pk_test_1'],
     ['STRIPE_PRICE_ID', 'prod_1'],
+    ['STRIPE_API_URL', 'localhost'],
   ])('names %s when its value is %s', (name, value) => {
     const environment = { ...REQUIRED_VARIABLES, ...STRIPE_VARIABLES, [name]: value };
 

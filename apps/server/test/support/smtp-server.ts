@@ -19,6 +19,8 @@ export async function startSmtpServer() {
   return {
     url: `smtp://127.0.0.1:${socketServer.address().port}`,
     emails,
+    getLatestCode: (recipient) =>
+      /\d{6}/.exec(emails.findLast((email) => email.to.text === recipient).text)[0],
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -8,16 +8,18 @@ import { verifyStripeEvent } from './verify-stripe-event.ts';
 const REQUEST_TIMEOUT_MILLISECONDS = 8_000;
 
 interface StripeSettings {
+  apiUrl: string;
   secretKey: string;
   webhookSecret: string;
   priceId: string;
 }
 
 export function createStripeBillingProvider(
-  { secretKey, webhookSecret, priceId }: StripeSettings,
+  { apiUrl, secretKey, webhookSecret, priceId }: StripeSettings,
   clientOptions: Stripe.StripeConfig = {},
 ): BillingProvider {
   const stripe = new Stripe(secretKey, {
+    ...parseApiUrl(apiUrl),
     timeout: REQUEST_TIMEOUT_MILLISECONDS,
     maxNetworkRetries: 1,
     telemetry: false,
@@ -77,6 +79,13 @@ export function createStripeBillingProvider(
     verifyEvent: (payload, headers) =>
       verifyStripeEvent(payload, headers['stripe-signature'] ?? '', webhookSecret),
   };
+}
+
+function parseApiUrl(apiUrl: string): Stripe.StripeConfig {
+  const { protocol, hostname: host, port } = new URL(apiUrl);
+  return protocol === 'http:'
+    ? { protocol: 'http', host, port: port || 80 }
+    : { protocol: 'https', host, port: port || 443 };
 }
 
 /** Omits Stripe's own message, which can quote request values such as an email address. */

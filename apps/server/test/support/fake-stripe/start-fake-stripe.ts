@@ -19,6 +19,7 @@ export async function startFakeStripe() {
   const hooks = { isUnavailable: false, beforeResponse: null };
   const api = createStripeApi(objects, hooks);
   await api.listen({ host: '127.0.0.1', port: 0 });
+  const apiUrl = `http://127.0.0.1:${api.server.address().port}`;
 
   const getSession = (url) => objects.find((object) => object.url === url);
 
@@ -45,12 +46,17 @@ export async function startFakeStripe() {
   }
 
   return {
-    billingProvider: createStripeBillingProvider(STRIPE_SETTINGS, {
-      protocol: 'http',
-      host: '127.0.0.1',
-      port: api.server.address().port,
-      maxNetworkRetries: 0,
-    }),
+    billingProvider: createStripeBillingProvider(
+      { ...STRIPE_SETTINGS, apiUrl },
+      { maxNetworkRetries: 0 },
+    ),
+    /** The variables that connect a production server process to this fake. */
+    environment: {
+      STRIPE_API_URL: apiUrl,
+      STRIPE_SECRET_KEY: STRIPE_SETTINGS.secretKey,
+      STRIPE_WEBHOOK_SECRET: STRIPE_SETTINGS.webhookSecret,
+      STRIPE_PRICE_ID: STRIPE_SETTINGS.priceId,
+    },
     objects,
     hooks,
     getSession,

@@ -38,3 +38,11 @@ export function getAdjacentPositions(
   );
   return { previous: positions[index - 1], next: positions[index + 1] };
 }
+
+/** Moves `position` to the last item if its own item has been removed. */
+export function clampPosition(
+  { step, itemIndex }: DraftPosition,
+  itemCount: number,
+): DraftPosition {
+  return { step, itemIndex: Math.min(itemIndex, itemCount - 1) };
+}

@@ -7,9 +7,10 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Chip } from '../ui/chip';
 import { TextField, type TextFieldProps } from '../ui/text-field';
+import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 
 type FormPhoneFieldProps<Values extends FieldValues, Output> = Pick<
@@ -27,6 +28,7 @@ export function FormPhoneField<Values extends FieldValues, Output>({
   ...textFieldProps
 }: FormPhoneFieldProps<Values, Output>) {
   const { t } = useLingui();
+  const styles = useStyles();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -66,6 +68,6 @@ export function FormPhoneField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({
-  chip: { maxWidth: '45%', marginEnd: -SPACING.md },
-});
+const useStyles = createThemedStyles((colors) => ({
+  chip: { maxWidth: '45%', marginEnd: -SPACING.md, borderWidth: 1, borderColor: colors.border },
+}));

@@ -7,9 +7,11 @@ import { getIssueMessage } from './get-issue-message';
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
+  { shouldFocusError = true } = {},
 ) {
   return useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: getIssueMessage }),
     defaultValues,
+    shouldFocusError,
   });
 }

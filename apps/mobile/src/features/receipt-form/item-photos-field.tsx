@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { Field } from '../../ui/field';
 import { PhotoField } from '../photos/photo-field';
 import { useReceiptFormContext } from './use-receipt-form';
 
@@ -8,23 +9,32 @@ type ItemPhotosFieldProps = Pick<
   'layout' | 'savedPhotos' | 'trailing'
 > & {
   itemIndex: number;
+  hint?: string;
   /** Called after a photo has been added to the form or removed from it. */
   onPhotosChange?: () => void;
 };
 
 export function ItemPhotosField({
   itemIndex,
+  hint,
   onPhotosChange,
   ...fieldProps
 }: ItemPhotosFieldProps) {
   const { control } = useReceiptFormContext();
   const receiptId = useWatch({ control, name: 'id' });
-  const { value, onChange } = useController({ control, name: `items.${itemIndex}.photoIds` }).field;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: `items.${itemIndex}.photoIds` });
 
   function changePhotos(photoIds: string[]) {
     onChange(photoIds);
     onPhotosChange?.();
   }
 
-  return <PhotoField {...fieldProps} receiptId={receiptId} value={value} onChange={changePhotos} />;
+  return (
+    <Field hint={hint} error={fieldState.error?.message}>
+      <PhotoField {...fieldProps} receiptId={receiptId} value={value} onChange={changePhotos} />
+    </Field>
+  );
 }

@@ -15,7 +15,11 @@ export function useReceiptForm(defaultValues: ReceiptFormValues): ReceiptForm {
   const format = useFormat();
   const { countryCode } = useMembership().business;
   const schema = useMemo(() => createReceiptFormSchema(format, countryCode), [format, countryCode]);
-  const form = useSchemaForm<ReceiptFormValues, ReceiptFormOutput>(schema, defaultValues);
+  // Fields mount out of screen order, so focusing the first registered error would scroll past
+  // the topmost one.
+  const form = useSchemaForm<ReceiptFormValues, ReceiptFormOutput>(schema, defaultValues, {
+    shouldFocusError: false,
+  });
 
   // One field can resolve another's error, and react-hook-form revalidates only the changed one.
   useEffect(

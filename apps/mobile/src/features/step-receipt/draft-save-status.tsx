@@ -3,11 +3,13 @@ import type { MutationStatus } from '@tanstack/react-query';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useReceiptFormContext } from '../receipt-form/use-receipt-form';
 
 export function DraftSaveStatus({
   status,
@@ -17,7 +19,8 @@ export function DraftSaveStatus({
   onRetry: () => void;
 }) {
   const { t } = useLingui();
-  if (status === 'idle') {
+  const { isDirty } = useFormState({ control: useReceiptFormContext().control });
+  if (status === 'idle' || (status === 'success' && isDirty)) {
     return null;
   }
   if (status === 'error') {

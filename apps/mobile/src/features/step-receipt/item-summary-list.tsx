@@ -11,19 +11,22 @@ import { parseItemPrices } from '../receipt-form/parse-item-prices';
 import { useReceiptFormContext } from '../receipt-form/use-receipt-form';
 
 interface ItemSummaryListProps {
-  /** The number of items to show, from the first. */
-  itemCount: number;
+  /** Shows only this item instead of all. */
+  onlyItemIndex?: number;
   savedPhotos: Photo[];
   onSelect: (position: DraftPosition) => void;
 }
 
-export function ItemSummaryList({ itemCount, savedPhotos, onSelect }: ItemSummaryListProps) {
+export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSummaryListProps) {
   const format = useFormat();
   const { control } = useReceiptFormContext();
   const [draftId, items] = useWatch({ control, name: ['id', 'items'] });
+  const entries = [...items.entries()].filter(
+    ([itemIndex]) => onlyItemIndex === undefined || itemIndex === onlyItemIndex,
+  );
   return (
     <RowGroup>
-      {items.slice(0, itemCount).map((item, itemIndex) => {
+      {entries.map(([itemIndex, item]) => {
         const [photoId] = item.photoIds;
         const description = item.description.trim();
         return (
@@ -40,7 +43,6 @@ export function ItemSummaryList({ itemCount, savedPhotos, onSelect }: ItemSummar
             title={description ? `${itemIndex + 1} · ${description}` : formatItemTitle(itemIndex)}
             subtitle={item.services.map((service) => service.name).join(', ')}
             value={format.formatAmount(calculateItemPrice(parseItemPrices(item, format)))}
-            chevron={false}
             onPress={() => onSelect({ step: 'services', itemIndex })}
           />
         );

@@ -44,11 +44,7 @@ export function ReviewStep({
           onPress={() => steps.jumpTo({ step: 'pickup', itemIndex: 0 })}
         />
       </RowGroup>
-      <ItemSummaryList
-        itemCount={steps.itemCount}
-        savedPhotos={savedPhotos}
-        onSelect={steps.jumpTo}
-      />
+      <ItemSummaryList savedPhotos={savedPhotos} onSelect={steps.jumpTo} />
       <AddItemButton itemCount={steps.itemCount} onAdd={steps.addItem} />
       <Card>
         <KeyValueRow label={t`Total`} value={format.formatAmount(total)} emphasized />

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { isItemStep } from '@shoe-repair/domain/draft-steps';
-import { Field } from '../../ui/field';
 import { AddItemButton } from '../receipt-form/add-item-button';
 import { CustomerField } from '../receipt-form/customer/customer-field';
 import { DatesField } from '../receipt-form/dates-field';
@@ -26,7 +25,7 @@ export function StepContent({ steps, sync }: StepContentProps) {
     <>
       {isItemStep(step) && itemIndex > 0 && (
         <ItemSummaryList
-          itemCount={itemIndex}
+          onlyItemIndex={itemIndex - 1}
           savedPhotos={sync.savedPhotos}
           onSelect={steps.jumpTo}
         />
@@ -68,14 +67,13 @@ function StepFields({ steps, sync }: StepContentProps) {
     case 'photos':
       return (
         <>
-          <Field hint={t`Photos record the condition at drop-off.`}>
-            <ItemPhotosField
-              itemIndex={itemIndex}
-              layout="grid"
-              savedPhotos={sync.savedPhotos}
-              onPhotosChange={() => sync.saveDraft(steps.position)}
-            />
-          </Field>
+          <ItemPhotosField
+            itemIndex={itemIndex}
+            layout="grid"
+            hint={t`Photos record the condition at drop-off.`}
+            savedPhotos={sync.savedPhotos}
+            onPhotosChange={() => sync.saveDraft(steps.position)}
+          />
           <AddItemButton itemCount={steps.itemCount} onAdd={steps.addItem} />
         </>
       );

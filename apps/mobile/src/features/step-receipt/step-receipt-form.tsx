@@ -1,6 +1,7 @@
 import type { Draft } from '@shoe-repair/contract/drafts';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { useAndroidBack } from '../../navigation/use-android-back';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { Screen } from '../../ui/screen';
 import { useRouteCustomer } from '../receipt-form/customer/use-route-customer';
@@ -43,6 +44,7 @@ function StepReceiptLayout({
   const sync = useDraftSync(initialDraft, initialValues);
   const steps = useStepNavigation(initialDraft?.position, sync);
   const { discardSheet, allowRemoval } = useFormDiscardConfirmation();
+  useAndroidBack(steps.goBack);
   return (
     <Screen>
       <StepHeader position={steps.position} sync={sync} allowRemoval={allowRemoval} />

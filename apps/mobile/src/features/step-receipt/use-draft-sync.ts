@@ -5,7 +5,7 @@ import {
   saveDraftEndpoint,
   type Draft,
 } from '@shoe-repair/contract/drafts';
-import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
+import { clampPosition, type DraftPosition } from '@shoe-repair/domain/draft-steps';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -84,9 +84,10 @@ export function useDraftSync(initialDraft: Draft | null, initialValues: ReceiptF
 
   const saveMutation = useMutation({
     scope: { id: draftId },
-    async mutationFn(position: DraftPosition) {
+    async mutationFn(enteredPosition: DraftPosition) {
       // Parsing copies the values, which the form goes on changing in place.
       const values = receiptFormValuesSchema.parse(form.getValues());
+      const position = clampPosition(enteredPosition, values.items.length);
       const draft = await runWrite(values.id, (version) =>
         callEndpoint(saveDraftEndpoint, { ...schema.parse(values), position, version }),
       );

@@ -1,4 +1,5 @@
 import {
+  clampPosition,
   getAdjacentPositions,
   listPositions,
   type DraftPosition,
@@ -17,10 +18,11 @@ export type StepNavigation = ReturnType<typeof useStepNavigation>;
 export function useStepNavigation(initialPosition: DraftPosition | undefined, sync: DraftSync) {
   const { control, getFieldState, getValues, trigger } = useReceiptFormContext();
   const { fields, append, remove } = useFieldArray({ control, name: 'items', keyName: 'key' });
-  const [{ step, itemIndex }, setPosition] = useState(initialPosition ?? FIRST_POSITION);
+  const [enteredPosition, setPosition] = useState(initialPosition ?? FIRST_POSITION);
   const itemCount = fields.length;
   // Another device may have removed the item.
-  const position = { step, itemIndex: Math.min(itemIndex, itemCount - 1) };
+  const position = clampPosition(enteredPosition, itemCount);
+  const { step, itemIndex } = position;
 
   function enterPosition(nextPosition: DraftPosition) {
     setPosition(nextPosition);
@@ -29,8 +31,7 @@ export function useStepNavigation(initialPosition: DraftPosition | undefined, sy
 
   async function validateStep(): Promise<boolean> {
     // An item without services can still be identified by its description, in the next step.
-    const isSkipped =
-      step === 'services' && getValues(`items.${position.itemIndex}.services`).length === 0;
+    const isSkipped = step === 'services' && getValues(`items.${itemIndex}.services`).length === 0;
     return isSkipped || trigger(getFieldNames(position), { shouldFocus: true });
   }
 
@@ -73,7 +74,7 @@ export function useStepNavigation(initialPosition: DraftPosition | undefined, sy
     position,
     itemCount,
     /** Changes with the step and with the item that it shows. */
-    stepKey: `${step}:${fields[position.itemIndex]?.id}`,
+    stepKey: `${step}:${fields[itemIndex]?.id}`,
     nextStep: next?.step,
     goBack: previous && (() => jumpTo(previous)),
     goForward: () => next && advanceTo(next),
@@ -95,6 +96,7 @@ function getFieldNames({ step, itemIndex }: DraftPosition): FieldPath<ReceiptFor
     case 'price':
       return [`items.${itemIndex}.${step}`];
     case 'photos':
+      return [`items.${itemIndex}.photoIds`];
     case 'review':
       return [];
   }

@@ -5,6 +5,7 @@ import type {
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { Page } from '@shoe-repair/contract/pagination';
 import { parseSearchQuery } from '@shoe-repair/domain/search-query';
+import { sql } from 'kysely';
 import type { MemberContext } from '../../http/context.ts';
 import { matchCustomer } from './match-customer.ts';
 import { selectReceiptCount } from './select-customers.ts';
@@ -19,11 +20,14 @@ export async function listCustomerSuggestions(
   if (!searchQuery) {
     return { data: [], nextCursor: null };
   }
+  // Only a few rows are returned, so names with a word that starts with the query come first.
+  const hasWordPrefix = sql`strpos(' ' || search_name, ' ' || ${searchQuery.nameWords[0]}) > 0`;
   const data = await transaction
     .selectFrom('customers')
     .select(['id', 'name', 'phone'])
     .select(selectReceiptCount)
     .where(matchCustomer(searchQuery))
+    .orderBy(hasWordPrefix, 'desc')
     .orderBy('searchName')
     .limit(MAX_SUGGESTION_COUNT)
     .execute();

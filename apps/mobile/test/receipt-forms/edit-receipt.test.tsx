@@ -1,0 +1,154 @@
+import { editReceiptEndpoint, getReceiptEndpoint } from '@shoe-repair/contract/receipts';
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { buildAccount } from '../support/builders/build-account';
+import { buildItem, buildPhoto, buildReceipt } from '../support/builders/build-receipt';
+import { createFakeApi } from '../support/fake-api';
+import { ARCHIVED_SERVICE, renderReceiptForm } from './render-receipt-form';
+
+function renderEditForm(receipt, options = {}) {
+  const api = createFakeApi();
+  api.respond(getReceiptEndpoint, receipt);
+  return renderReceiptForm({ url: `/receipts/${receipt.id}/edit`, api, ...options });
+}
+
+test('on the Free plan, an edit keeps every item with its price and photos', async () => {
+  const photo = buildPhoto();
+  const items = [
+    buildItem({ description: 'Boots', photos: [photo] }),
+    buildItem({ description: 'Belt', price: 1_250, isPriceOverridden: true }),
+  ];
+  const { api, fillField, pressButton } = await renderEditForm(buildReceipt({ items }));
+
+  await fillField('Notes', 'Suede');
+  await pressButton('Save changes');
+
+  expect(api.getRequests(editReceiptEndpoint)[0].items).toMatchObject([
+    { description: 'Boots', price: null, photoIds: [photo.id] },
+    { description: 'Belt', price: 1_250 },
+  ]);
+});
+
+test('shows an archived service that is on the item', async () => {
+  const services = [{ serviceId: ARCHIVED_SERVICE.id, name: 'Waxing', price: 900 }];
+
+  await renderEditForm(buildReceipt({ items: [buildItem({ services })] }));
+
+  expect(await screen.findByRole('checkbox', { name: /Waxing.*\$9/ })).toBeChecked();
+});
+
+test('adding an item on the Free plan opens the Paywall', async () => {
+  const { pressButton } = await renderEditForm(buildReceipt());
+
+  await pressButton('Add another item');
+
+  expect(screen).toHavePathname('/paywall');
+});
+
+test('adds an item on Premium', async () => {
+  const account = buildAccount({ business: { plan: 'premium' } });
+  const { api, user, pressButton } = await renderEditForm(buildReceipt(), { account });
+
+  await pressButton('Add another item');
+  await user.paste(screen.getAllByLabelText('Description')[1], 'Belt');
+  await pressButton('Save changes');
+
+  expect(api.getRequests(editReceiptEndpoint)[0].items).toMatchObject([
+    { description: null },
+    { description: 'Belt' },
+  ]);
+});
+
+test('removing the first item leaves the second unchanged', async () => {
+  const items = [
+    buildItem({ description: 'Boots' }),
+    buildItem({ description: 'Belt', price: 900 }),
+  ];
+  const { api, pressButton } = await renderEditForm(buildReceipt({ items }));
+
+  await pressButton('Remove item 1');
+  await pressButton('Remove item');
+  await waitForElementToBeRemoved(() => screen.getByDisplayValue('Boots', { hidden: true }));
+  await pressButton('Save changes');
+
+  expect(api.getRequests(editReceiptEndpoint)[0].items).toMatchObject([
+    { id: items[1].id, description: 'Belt', services: [{ price: 900 }] },
+  ]);
+});
+
+test('a total below the paid amount sends the refund with its method', async () => {
+  const receipt = buildReceipt({ total: 10_000, paidAmount: 10_000 });
+  const { api, user, fillField, pressButton } = await renderEditForm(receipt);
+
+  await fillField('Price', '80');
+  await pressButton('Save changes');
+  await user.press(await screen.findByRole('radio', { name: 'Card' }));
+  await pressButton('Refund and save');
+
+  await waitFor(() =>
+    expect(api.getRequests(editReceiptEndpoint)).toMatchObject([
+      { refund: { amount: 2_000, method: 'card' } },
+    ]),
+  );
+});
+
+test('refuses a higher price after handover', async () => {
+  const { fillField } = await renderEditForm(buildReceipt({ total: 10_000, status: 'handedOver' }));
+
+  await fillField('Price', '100.01');
+
+  expect(screen.getByText('After handover, the price can only be lowered.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+});
+
+test.each(['versionConflict', 'idConflict'])(
+  'after %s, the next save has the typed input on top of the latest version',
+  async (code) => {
+    const receipt = buildReceipt();
+    const { api, fillField, pressButton } = await renderEditForm(receipt);
+    await fillField('Notes', 'Suede');
+    const items = [...receipt.items, buildItem({ description: 'Belt' })];
+    api.respond(getReceiptEndpoint, { ...receipt, version: 2, items });
+    api.reject(editReceiptEndpoint, code);
+    await pressButton('Save changes');
+    await screen.findByText(/This receipt changed in the meantime/);
+
+    await pressButton('Save changes');
+
+    const [first, second] = api.getRequests(editReceiptEndpoint);
+    expect(second).toMatchObject({
+      version: 2,
+      notes: 'Suede',
+      items: [{}, { description: 'Belt' }],
+    });
+    expect(second.eventId).not.toBe(first.eventId);
+  },
+);
+
+test("refuses more than 8 photos after a merge with another device's photos", async () => {
+  const receipt = buildReceipt();
+  const { api, dependencies, pressButton } = await renderEditForm(receipt);
+  dependencies.photoPicker.pickPhotos.mockResolvedValue({
+    status: 'picked',
+    uris: ['file:///a.jpg'],
+  });
+  await pressButton(/Add photo/);
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: /Photo 1 of 1/ });
+  const items = [{ ...receipt.items[0], photos: Array.from({ length: 8 }, () => buildPhoto()) }];
+  api.respond(getReceiptEndpoint, { ...receipt, version: 2, items });
+  api.reject(editReceiptEndpoint, 'versionConflict');
+  await pressButton('Save changes');
+  await screen.findByText(/This receipt changed in the meantime/);
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Too many photos. Remove some.')).toBeOnTheScreen();
+});
+
+test('explains that editing needs a permission', async () => {
+  const account = buildAccount({ member: { role: 'employee', permissions: [] } });
+
+  await renderEditForm(buildReceipt(), { account });
+
+  expect(await screen.findByText('You cannot edit receipts')).toBeOnTheScreen();
+});

@@ -1,8 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { getLaunchOptions } from './support/get-launch-options.ts';
 import { MAIN_SCREEN_TAG } from './support/scenario.ts';
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // Main screens are captured in each of these variants, in addition to the default phone.
 const SCREENSHOT_VARIANTS = {
@@ -14,16 +12,6 @@ const SCREENSHOT_VARIANTS = {
   arabic: { language: 'ar' },
   japanese: { language: 'ja' },
 };
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   globalSetup: './support/export-preview.ts',
@@ -39,11 +27,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // Playwright's default arguments already disable background networking, updates and sync.
-      args: ['--disable-gpu', '--disable-quic'],
-    },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

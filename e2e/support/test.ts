@@ -5,6 +5,7 @@ import { startTestServer } from '../../apps/server/test/support/test-server.ts';
 import { createNetworkControls } from './create-network-controls.ts';
 import { createTranslator } from './create-translator.ts';
 import { startPreviewServer } from './start-preview-server.ts';
+import { storeSession } from './store-session.ts';
 
 export const test = baseTest.extend({
   /** The real server with its own database, shared by the tests of one worker. */
@@ -73,21 +74,3 @@ export const test = baseTest.extend({
     await provide(() => page.evaluate(() => window.tapCount));
   },
 });
-
-/** Writes the preview's storage keys from an empty document on the preview's origin. */
-async function storeSession(page, session: { apiUrl: string; token?: string }) {
-  await page.route('/empty.html', (route) => route.fulfill({ contentType: 'text/html' }), {
-    times: 1,
-  });
-  await page.goto('/empty.html');
-  await page.evaluate(({ apiUrl, token }) => {
-    // Another session represents another device, so it must not find this one's stored data.
-    if (localStorage.getItem('preview.sessionToken') !== token) {
-      localStorage.clear();
-    }
-    if (token) {
-      localStorage.setItem('preview.sessionToken', token);
-    }
-    localStorage.setItem('preview.apiUrl', apiUrl);
-  }, session);
-}

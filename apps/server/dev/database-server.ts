@@ -11,19 +11,33 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const name = getDatabaseName(databaseUrl);
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runMaintenanceQuery(
     databaseUrl,
     'select from pg_database where datname = $1',
-    [name],
+    [getDatabaseName(databaseUrl)],
   );
-  if (rowCount === 0) {
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  if (!(await hasDatabase(databaseUrl))) {
     await runMaintenanceQuery(
       databaseUrl,
       `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
     );
   }
+}
+
+/** Both URLs name the same server, and the source has no open connection. */
+export async function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const source = pg.escapeIdentifier(getDatabaseName(sourceUrl));
+  const target = pg.escapeIdentifier(getDatabaseName(targetUrl));
+  await runMaintenanceQuery(
+    targetUrl,
+    `create database ${target} template ${source} strategy file_copy`,
+  );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

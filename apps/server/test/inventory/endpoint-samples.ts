@@ -1,3 +1,13 @@
+import { readdirSync } from 'node:fs';
+
+// The benchmark loads this file in plain Node, which has no `import.meta.glob`.
+const SAMPLE_DIRECTORY_URL = new URL('samples/', import.meta.url);
+const sampleModules = await Promise.all(
+  readdirSync(SAMPLE_DIRECTORY_URL).map(
+    (fileName) => import(new URL(fileName, SAMPLE_DIRECTORY_URL).href),
+  ),
+);
+
 /**
  * One sample for each endpoint, from the files in `samples/`:
  *
@@ -7,10 +17,8 @@
  *   owner of a new Premium business. Omit it when the input is empty.
  * - `createCaller(owner)`: returns the client that sends the request, if that is not the owner.
  */
-export const ENDPOINT_SAMPLES = Object.values(
-  import.meta.glob('./samples/*.ts', { eager: true, import: 'default' }),
-)
-  .flat()
+export const ENDPOINT_SAMPLES = sampleModules
+  .flatMap((sampleModule) => sampleModule.default)
   .map((sample) => ({
     title: getEndpointTitle(sample.endpoint),
     createInput: () => ({}),

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { memo } from 'react';
@@ -35,13 +36,14 @@ export const ReceiptRow = memo(function ReceiptRow({
   onOpen,
   onHandOver,
 }: ReceiptRowProps) {
+  const { t } = useLingui();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < REGULAR_PHONE_WIDTH;
   const hasNextAction = isActiveStatus(receipt.status);
   return (
     <View style={[rowStyles.container, selected && styles.selected]}>
       <Pressable
-        accessibilityState={{ selected }}
+        accessibilityHint={selected ? t`Shown beside the list` : undefined}
         onPress={() => onOpen(receipt.id)}
         style={[rowStyles.content, styles.content, hasNextAction && styles.contentBeforeAction]}
       >

@@ -12,6 +12,12 @@ export function isSingleDay({ startDate, endDate }: DateRange): boolean {
   return startDate === endDate;
 }
 
+export function isWholeMonth({ startDate, endDate }: DateRange): boolean {
+  return (
+    startDate === getMonthStart(startDate) && addDays(endDate, 1) === getMonthStart(startDate, 1)
+  );
+}
+
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
   const time = new Date(date);

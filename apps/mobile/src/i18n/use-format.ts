@@ -51,6 +51,7 @@ function createFormat(language: Language, { countryCode, currency, timeZone }: B
     formatShortAmount: (amount: number) => formatShortAmount(amount, currency, locale),
     formatAmountInput: (amount: number) => formatAmountInput(amount, currency, locale),
     parseAmount: (text: string) => parseAmount(text, currency, locale),
+    formatCount: (count: number) => count.toLocaleString(`${locale}-u-nu-latn`),
     formatDate: (date: CalendarDate, style: DateStyle) =>
       formatCalendarDate(date, locale, DATE_STYLES[style]),
     formatTime: (timestamp: string) => formatDateTime(new Date(timestamp), locale, timeOptions),

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
+import { openPaywall } from '../features/billing/open-paywall';
+import { useIsPremium } from '../session/membership-context';
 import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { TabButton } from './tab-button';
@@ -14,6 +16,7 @@ type TabBarProps = BottomTabBarProps & { edge: 'bottom' | 'left' | 'right' };
 export function TabBar({ edge, state, emitter, navigateToTab, insets }: TabBarProps) {
   const { t } = useLingui();
   const styles = useStyles();
+  const isPremium = useIsPremium();
   const isRail = edge !== 'bottom';
   const railStyle = [
     styles.rail,
@@ -24,10 +27,14 @@ export function TabBar({ edge, state, emitter, navigateToTab, insets }: TabBarPr
     { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) },
   ];
 
-  function selectTab(routeKey: string) {
+  function selectTab(routeKey: string, requiresPremium = false) {
     // `useScrollToTop` listens for this event.
     emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigateToTab(routeKey);
+    // The tab is selected beneath the Paywall, so a purchase ends on the unlocked screen.
+    if (requiresPremium && !isPremium) {
+      openPaywall();
+    }
   }
 
   return (
@@ -41,7 +48,7 @@ export function TabBar({ edge, state, emitter, navigateToTab, insets }: TabBarPr
               icon={tab.icon}
               label={t(tab.label)}
               isSelected={routeIndex === state.index}
-              onPress={() => selectTab(route.key)}
+              onPress={() => selectTab(route.key, tab.requiresPremium)}
               style={isRail ? styles.railButton : styles.barButton}
             />
           )

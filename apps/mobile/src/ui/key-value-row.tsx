@@ -14,6 +14,8 @@ interface KeyValueRowProps {
   emphasized?: boolean;
   /** Adds the padding of a row inside `RowGroup`. */
   padded?: boolean;
+  /** Pass `false` inside a control, so that a screen reader focuses the control instead. */
+  accessible?: boolean;
 }
 
 export function KeyValueRow({
@@ -24,9 +26,10 @@ export function KeyValueRow({
   valueColor,
   emphasized = false,
   padded = false,
+  accessible = true,
 }: KeyValueRowProps) {
   return (
-    <View accessible style={[styles.row, padded && styles.padded]}>
+    <View accessible={accessible} style={[styles.row, padded && styles.padded]}>
       <Text variant={variant} color={labelColor} style={styles.label}>
         {label}
       </Text>

@@ -2,9 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { loadNextPage, NextPageStatus } from '../../api/next-page-status';
-import { QueryView } from '../../api/query-view';
-import { CardList } from '../../ui/card-list';
+import { PagedList } from '../../api/paged-list';
 import { EmptyState } from '../../ui/empty-state';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { Illustration } from '../../ui/illustration';
@@ -27,9 +25,8 @@ export function DraftList() {
 
   return (
     <>
-      <CardList
-        data={drafts}
-        keyExtractor={(draft) => draft.id}
+      <PagedList
+        query={query}
         renderItem={(draft) => (
           <DraftRow
             draft={draft}
@@ -40,19 +37,14 @@ export function DraftList() {
         estimatedItemSize={96}
         hasFloatingAction
         onRefresh={query.refetch}
-        onEndReached={() => loadNextPage(query)}
-        footer={query.hasNextPage && <NextPageStatus query={query} />}
+        skeleton={<ListSkeleton rowCount={3} />}
         empty={
-          <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
-            {() => (
-              <EmptyState
-                illustration={<Illustration pictures={['womansBoot', 'handbag', 'briefcase']} />}
-                title={t`No drafts`}
-                message={t`A step receipt that is not finished waits here for anyone on the team.`}
-                action={newDraftAction}
-              />
-            )}
-          </QueryView>
+          <EmptyState
+            illustration={<Illustration pictures={['womansBoot', 'handbag', 'briefcase']} />}
+            title={t`No drafts`}
+            message={t`A step receipt that is not finished waits here for anyone on the team.`}
+            action={newDraftAction}
+          />
         }
       />
       {drafts.length > 0 && <FloatingActionButton {...newDraftAction} />}

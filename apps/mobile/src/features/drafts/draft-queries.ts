@@ -4,9 +4,9 @@ import {
   getDraftEndpoint,
   listDraftsEndpoint,
 } from '@shoe-repair/contract/drafts';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/use-api';
-import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { usePagedQuery } from '../../api/use-paged-query';
 import { usePhotoQueue } from '../photos/photo-queue-context';
 
 const DRAFT_LIST_QUERY_KEY = ['drafts', 'list'];
@@ -14,13 +14,9 @@ const DRAFT_LIST_QUERY_KEY = ['drafts', 'list'];
 /** `data` holds the rows of all loaded pages. */
 export function useDraftListQuery() {
   const { callEndpoint } = useApi();
-  useRefetchOnFocus(DRAFT_LIST_QUERY_KEY);
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: DRAFT_LIST_QUERY_KEY,
-    queryFn: ({ pageParam }) => callEndpoint(listDraftsEndpoint, { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (list) => list.pages.flatMap((page) => page.data),
+    fetchPage: (cursor) => callEndpoint(listDraftsEndpoint, { cursor }),
   });
 }
 

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
-import { ActionSheet } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
+import { MessagingAppSheet } from '../sharing/messaging-app-sheet';
 import { useContactActions } from '../sharing/use-contact-actions';
 
 interface ContactButtonsProps {
@@ -14,7 +13,7 @@ interface ContactButtonsProps {
 
 export function ContactButtons({ customerName, phone }: ContactButtonsProps) {
   const { t } = useLingui();
-  const { openDialer, openWhatsApp, openSms } = useContactActions();
+  const { openDialer } = useContactActions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const messageLabel = t({ message: `Message ${customerName}`, comment: 'Write to the customer' });
   return (
@@ -25,14 +24,11 @@ export function ContactButtons({ customerName, phone }: ContactButtonsProps) {
         label={messageLabel}
         onPress={() => setIsSheetVisible(true)}
       />
-      <ActionSheet
+      <MessagingAppSheet
+        phone={phone}
         visible={isSheetVisible}
         title={messageLabel}
         onClose={() => setIsSheetVisible(false)}
-        actions={[
-          { label: t`WhatsApp`, icon: MessageCircle, onPress: () => openWhatsApp(phone) },
-          { label: t`SMS`, icon: MessageSquare, onPress: () => openSms(phone) },
-        ]}
       />
     </>
   );

@@ -5,6 +5,7 @@ import {
   type ReceiptSummary,
 } from '@shoe-repair/contract/receipt';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { getRows } from '../../api/use-paged-query';
 
 type ReceiptPages = InfiniteData<Page<ReceiptSummary>>;
 
@@ -60,10 +61,6 @@ export function findListedReceipt(
     .filter((row) => row.id === receiptId)
     .sort((first, second) => second.version - first.version);
   return summary && { ...summary, payments: [], events: [] };
-}
-
-export function getRows(list: ReceiptPages): ReceiptSummary[] {
-  return list.pages.flatMap((page) => page.data);
 }
 
 function replaceRow(list: ReceiptPages, summary: ReceiptSummary): ReceiptPages {

@@ -1,9 +1,7 @@
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { loadNextPage, NextPageStatus } from '../../api/next-page-status';
-import { QueryView } from '../../api/query-view';
-import { CardList } from '../../ui/card-list';
+import { PagedList } from '../../api/paged-list';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { HandoverSheet } from '../handover/handover-sheet';
 import { useRefetchReceipts } from './receipt-queries';
@@ -29,26 +27,19 @@ interface ReceiptListProps {
 
 /** A paged list of receipts with its loading, error and offline states and each row's action. */
 export function ReceiptList({
-  query,
-  empty,
   onOpenReceipt,
   selectedReceiptId,
-  footer,
   getRowTitle,
   onRefresh,
   ...listProps
 }: ReceiptListProps) {
   const refetchReceipts = useRefetchReceipts();
   const [handoverReceipt, setHandoverReceipt] = useState<ReceiptSummary | null>(null);
-  // Offline, the previous search's rows would stay indefinitely and read as this search's results.
-  const receipts = query.isPlaceholderData && query.isPaused ? undefined : query.data;
 
   return (
     <>
-      <CardList
+      <PagedList
         {...listProps}
-        data={receipts ?? []}
-        keyExtractor={(receipt) => receipt.id}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         renderItem={(receipt) => (
           <ReceiptRow
@@ -59,17 +50,8 @@ export function ReceiptList({
             onHandOver={setHandoverReceipt}
           />
         )}
-        empty={
-          <QueryView
-            query={{ ...query, data: receipts }}
-            skeleton={<ListSkeleton leading="photo" />}
-          >
-            {() => empty}
-          </QueryView>
-        }
-        footer={query.hasNextPage ? <NextPageStatus query={query} /> : footer}
+        skeleton={<ListSkeleton leading="photo" />}
         onRefresh={onRefresh ?? refetchReceipts}
-        onEndReached={() => loadNextPage(query)}
       />
       <HandoverSheet receipt={handoverReceipt} onClose={() => setHandoverReceipt(null)} />
     </>

@@ -5,19 +5,15 @@ import {
   listReceiptsEndpoint,
   type ReceiptFilter,
 } from '@shoe-repair/contract/receipts';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/use-api';
+import { usePagedQuery } from '../../api/use-paged-query';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { useRefetchQueries } from '../../api/use-refetch-queries';
 import { useToday } from '../../i18n/use-today';
 import {
   findListedReceipt,
   getReceiptQueryKey,
-  getRows,
   RECEIPT_COUNTS_QUERY_KEY,
   RECEIPT_LISTS_QUERY_KEY,
   RECEIPTS_QUERY_KEY,
@@ -46,16 +42,13 @@ export function useReceiptListQuery(listName: ReceiptListName, searchQuery: stri
   const filter = listName === 'recent' ? 'all' : listName;
   // The date in the key reloads a due list at midnight in the business's time zone.
   const date = isDueFilter(filter) ? today : null;
-  const queryKey = [...RECEIPT_LISTS_QUERY_KEY, { listName, searchQuery, date }];
-  useRefetchOnFocus(queryKey);
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) =>
-      callEndpoint(listReceiptsEndpoint, { filter, query: searchQuery, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => (listName === 'recent' ? null : page.nextCursor),
-    placeholderData: searchQuery === '' ? undefined : keepPreviousData,
-    select: getRows,
+  return usePagedQuery({
+    queryKey: [...RECEIPT_LISTS_QUERY_KEY, { listName, searchQuery, date }],
+    async fetchPage(cursor) {
+      const page = await callEndpoint(listReceiptsEndpoint, { filter, query: searchQuery, cursor });
+      return listName === 'recent' ? { ...page, nextCursor: null } : page;
+    },
+    keepsPreviousRows: searchQuery !== '',
   });
 }
 
@@ -69,8 +62,6 @@ export function useReceiptCountsQuery() {
   });
 }
 
-/** For pull to refresh: refetches every mounted receipt query, and resolves at once offline. */
-export function useRefetchReceipts(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.refetchQueries({ queryKey: RECEIPTS_QUERY_KEY, type: 'active' });
+export function useRefetchReceipts() {
+  return useRefetchQueries(RECEIPTS_QUERY_KEY);
 }

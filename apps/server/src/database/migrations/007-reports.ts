@@ -19,5 +19,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index payments_by_time on payments (business_id, paid_at, id)
       include (amount, member_id, kind, method)
       where voided_at is null;
+    create index refunds_by_time on payments (business_id, paid_at, id) where kind = 'refund';
   `.execute(database);
 }

@@ -1,15 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-import { LargeTitleHeader } from '../../../ui/large-title-header';
-import { Screen } from '../../../ui/screen';
-import { ScreenScrollView } from '../../../ui/screen-scroll-view';
-
-export default function ReportsRoute() {
-  const { t } = useLingui();
-  return (
-    <Screen>
-      <ScreenScrollView>
-        <LargeTitleHeader title={t`Reports`} />
-      </ScreenScrollView>
-    </Screen>
-  );
-}
+export { ReportsScreen as default } from '../../../features/reports/reports-screen';

@@ -1,9 +1,9 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ComponentProps } from 'react';
 import { useFormat } from '../../../i18n/use-format';
 import { Avatar } from '../../../ui/avatar';
 import { ListRow } from '../../../ui/list-row';
+import { formatReceiptCount } from '../../receipts/format-receipt-count';
 
 type CustomerSummaryRowProps = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'trailing'> & {
   customer: { name: string; phone: string | null; receiptCount?: number };
@@ -16,7 +16,7 @@ export function CustomerSummaryRow({ customer, ...rowProps }: CustomerSummaryRow
   // The isolate characters keep the groups of digits in order in a right-to-left layout.
   const details = [phone === null ? t`No phone` : `\u2066${format.formatPhone(phone)}\u2069`];
   if (receiptCount > 0) {
-    details.push(plural(receiptCount, { one: '# receipt', other: '# receipts' }));
+    details.push(formatReceiptCount(receiptCount));
   }
   return (
     <ListRow

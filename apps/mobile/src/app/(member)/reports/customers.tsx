@@ -1,0 +1,1 @@
+export { CustomerRowsScreen as default } from '../../../features/reports/rows/customer-rows-screen';

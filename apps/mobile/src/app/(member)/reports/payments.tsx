@@ -1,0 +1,1 @@
+export { PaymentRowsScreen as default } from '../../../features/reports/rows/payment-rows-screen';

@@ -1,0 +1,1 @@
+export { ReceiptRowsScreen as default } from '../../../features/reports/rows/receipt-rows-screen';

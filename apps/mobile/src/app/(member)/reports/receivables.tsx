@@ -1,0 +1,1 @@
+export { ReceivableRowsScreen as default } from '../../../features/reports/rows/receivable-rows-screen';

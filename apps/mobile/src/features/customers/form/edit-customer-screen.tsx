@@ -1,0 +1,43 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { QueryView } from '../../../api/query-view';
+import { ListSkeleton } from '../../../ui/list-skeleton';
+import { ScreenScrollView } from '../../../ui/screen-scroll-view';
+import { showSuccessToast } from '../../../ui/toast';
+import { useCustomerQuery } from '../customer-queries';
+import { CustomerForm } from './customer-form';
+import { CustomerFormScreen } from './customer-form-screen';
+
+export function EditCustomerScreen() {
+  const { t } = useLingui();
+  const { customerId } = useLocalSearchParams<{ customerId: string }>();
+  return (
+    <CustomerFormScreen title={t`Edit customer`}>
+      <StoredCustomerForm key={customerId} customerId={customerId} />
+    </CustomerFormScreen>
+  );
+}
+
+function StoredCustomerForm({ customerId }: { customerId: string }) {
+  const { t } = useLingui();
+  const router = useRouter();
+  const query = useCustomerQuery(customerId);
+  // A failed request discards the placeholder, which would unmount the form with its input.
+  const loadedQuery = { ...query, data: query.isPlaceholderData ? undefined : query.data };
+  const skeleton = (
+    <ScreenScrollView>
+      <ListSkeleton rowCount={3} />
+    </ScreenScrollView>
+  );
+
+  function closeForm() {
+    showSuccessToast(t`Customer updated.`);
+    router.back();
+  }
+
+  return (
+    <QueryView query={loadedQuery} skeleton={skeleton}>
+      {(customer) => <CustomerForm initialCustomer={customer} onSaved={closeForm} />}
+    </QueryView>
+  );
+}

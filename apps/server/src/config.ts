@@ -7,7 +7,8 @@ export const databaseUrlSchema = z
   .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
 
 const originSchema = z
-  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true })
+  .refine((url) => new URL(url).pathname === '/', 'must have no path')
   .transform((url) => new URL(url).origin);
 
 const configSchema = z.object({
@@ -15,10 +16,17 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   PUBLIC_URL: originSchema,
-  PHOTO_DIRECTORY: z.string().min(1),
-  AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
-  HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PHOTO_DIRECTORY: z.string(),
+  AUTH_SECRET: z
+    .string()
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be an integer from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
   TRUSTED_PROXIES: z
     .string()
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -46,9 +54,13 @@ export type Config = z.output<typeof configSchema | typeof configWithStripeSchem
 
 /** Throws one error that names every missing or invalid variable, without its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  // An empty variable counts as unset, as in `PORT=` from an environment file.
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   // Billing is optional, but one Stripe variable makes the others required.
-  const usesStripe = Object.keys(stripeVariables).some((name) => environment[name]);
-  const result = (usesStripe ? configWithStripeSchema : configSchema).safeParse(environment);
+  const usesStripe = Object.keys(stripeVariables).some((name) => name in variables);
+  const result = (usesStripe ? configWithStripeSchema : configSchema).safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`invalid environment variables:\n${lines.join('\n')}`);

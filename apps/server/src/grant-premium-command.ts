@@ -4,6 +4,7 @@ import { calendarDateSchema } from '@shoe-repair/contract/field-schemas';
 import { z } from 'zod';
 import { databaseUrlSchema } from './config.ts';
 import { createDatabase, createPool } from './database/database.ts';
+import { describeError } from './describe-error.ts';
 import { grantPremium } from './features/billing/grant-premium.ts';
 
 const USAGE = 'usage: npm run premium:grant -- --owner-email EMAIL --premium-until YYYY-MM-DD';
@@ -34,6 +35,6 @@ try {
   }
   console.log(`${business.name} has Premium until ${business.premiumUntil}`);
 } catch (error) {
-  console.error(error instanceof Error && error.message ? error.message : error);
+  console.error(describeError(error));
   process.exitCode = 1;
 }

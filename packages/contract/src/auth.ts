@@ -2,7 +2,7 @@ import { DEFAULT_LANGUAGE } from '@shoe-repair/domain/language';
 import { MAX_EMAIL_LENGTH } from '@shoe-repair/domain/limits';
 import { normalizeCharacters } from '@shoe-repair/domain/normalize-characters';
 import { z } from 'zod';
-import { emptySchema, languageSchema } from './field-schemas.ts';
+import { emptySchema, idSchema, languageSchema } from './field-schemas.ts';
 
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
@@ -33,7 +33,12 @@ export const createSessionEndpoint = {
   method: 'POST',
   path: '/v1/sessions',
   access: { role: 'public' },
-  input: z.object({ email: emailSchema, code: emailCodeSchema }),
+  input: z.object({
+    email: emailSchema,
+    code: emailCodeSchema,
+    /** A random id that makes the request idempotent while the code has time and attempts left. */
+    requestId: idSchema.optional(),
+  }),
   output: z.object({ token: z.string() }),
 } as const;
 

@@ -3,6 +3,9 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+const DIRECTORY_MODE = 0o750;
+const FILE_MODE = 0o640;
+
 /** Paths are relative to the storage root and use `/`. */
 export interface PhotoStorage {
   /** Resolves once the content is durable. A reader never sees a partial file. */
@@ -14,14 +17,27 @@ export interface PhotoStorage {
   listFiles: (storagePath: string) => AsyncIterable<string>;
 }
 
+/** Creates `rootDirectory` if it is missing, and throws unless this process may write to it. */
+export async function preparePhotoDirectory(rootDirectory: string): Promise<void> {
+  try {
+    await fs.mkdir(rootDirectory, { recursive: true, mode: DIRECTORY_MODE });
+    await fs.access(rootDirectory, fs.constants.W_OK);
+  } catch (cause) {
+    throw new Error('PHOTO_DIRECTORY is not a writable directory', { cause });
+  }
+}
+
 export function createFilePhotoStorage(rootDirectory: string): PhotoStorage {
   return {
     async writeFile(storagePath, content) {
       const filePath = path.join(rootDirectory, storagePath);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await fs.mkdir(path.dirname(filePath), { recursive: true, mode: 0o750 });
-      await fs.writeFile(temporaryPath, content, { flush: true, mode: 0o640 });
+      await fs.mkdir(path.dirname(filePath), { recursive: true, mode: DIRECTORY_MODE });
+      await using file = await fs.open(temporaryPath, 'wx', FILE_MODE);
+      await file.writeFile(content);
       await fs.rename(temporaryPath, filePath);
+      // After the rename, so that a journaling file system commits the final name with the content.
+      await file.sync();
     },
     readFile(storagePath) {
       return fs.readFile(path.join(rootDirectory, storagePath));

@@ -12,6 +12,10 @@ export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
 const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
+/** Detects a database host that disappears while a query waits for its result. */
+const KEEP_ALIVE_DELAY_MILLISECONDS = 10_000;
+/** Releases the row locks of a replica whose host disappears during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MILLISECONDS = 60_000;
 
 export function createPool(databaseUrl: string): pg.Pool {
   const { builtins } = pg.types;
@@ -22,11 +26,18 @@ export function createPool(databaseUrl: string): pg.Pool {
   types.setTypeParser(builtins.DATE, String);
   types.setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
-  return new pg.Pool({
+  const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MILLISECONDS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MILLISECONDS,
     types,
   });
+  // The pool listens to idle clients only, so a connection lost in use would end the process with
+  // an unhandled `error` event. The client's query is rejected, which reports the failure.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
 }
 
 export function createDatabase(pool: pg.Pool): Database {

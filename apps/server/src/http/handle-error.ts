@@ -23,10 +23,15 @@ export function prepareErrorReply(
   const { code, details } = apiError;
   const httpStatus = HTTP_STATUS_BY_ERROR_CODE[code];
   if (httpStatus >= 500) {
-    request.log.error(error);
+    request.log.error(error, 'request failed');
   }
   if (code === 'rateLimited') {
     reply.header('Retry-After', details.retryAfterSeconds);
+  }
+  // Closing a socket with unread data resets it, and the client loses this response. On an open
+  // connection, Node discards the rest of the body until the request timeout.
+  if (code === 'payloadTooLarge') {
+    reply.header('Connection', 'keep-alive');
   }
   reply.status(httpStatus);
   return apiError;

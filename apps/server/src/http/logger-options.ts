@@ -1,9 +1,12 @@
 import type { FastifyServerOptions } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
+import { describeError } from '../describe-error.ts';
 
 /**
  * Logs the route pattern instead of the URL, which can hold a search term or a link token, and
  * omits error properties such as PostgreSQL's `detail`, which quotes row values.
+ *
+ * Log an error with a message of your own: without one, pino copies `error.message` unfiltered.
  */
 export function createLoggerOptions(
   stream: ServerDependencies['logStream'],
@@ -15,8 +18,8 @@ export function createLoggerOptions(
       err: (error) => ({
         type: error.name,
         code: error.code,
-        message: error.message,
-        stack: error.stack ?? '',
+        message: describeError(error),
+        stack: error.stack?.replace(error.message, '') ?? '',
       }),
     },
   };

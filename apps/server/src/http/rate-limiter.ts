@@ -15,22 +15,31 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one request by `subject` against each limit. Throws `rateLimited` past any of them. */
   countRequest: (limits: readonly RateLimit[], subject: string) => Promise<void>;
+  /** Reverts `countRequest` for a request that failed on the server's side and had no effect. */
+  uncountRequest: (limits: readonly RateLimit[], subject: string) => Promise<void>;
 }
 
 export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
+  // The HMAC keeps emails and client addresses out of the table.
+  const getKey = (subject: string) =>
+    createHmac('sha256', secret).update(subject).digest('base64url');
+
   return {
     async countRequest(limits, subject) {
-      // The HMAC keeps emails and client addresses out of the table.
-      const key = createHmac('sha256', secret).update(subject).digest('base64url');
       for (const limit of limits) {
-        await consumePoint(pool, limit, key);
+        await consumePoint(pool, limit, getKey(subject));
+      }
+    },
+    async uncountRequest(limits, subject) {
+      for (const limit of limits) {
+        await createLimiter(pool, limit).reward(getKey(subject));
       }
     },
   };
 }
 
-async function consumePoint(pool: pg.Pool, limit: RateLimit, key: string): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(pool: pg.Pool, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: pool,
     tableName: 'rate_limits',
     tableCreated: true,
@@ -39,8 +48,11 @@ async function consumePoint(pool: pg.Pool, limit: RateLimit, key: string): Promi
     points: limit.maxRequestCount,
     duration: limit.windowSeconds,
   });
+}
+
+async function consumePoint(pool: pg.Pool, limit: RateLimit, key: string): Promise<void> {
   try {
-    await limiter.consume(key);
+    await createLimiter(pool, limit).consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) {
       throw error;

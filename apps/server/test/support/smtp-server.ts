@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback. `emails` holds what it received, parsed. */
-export async function startSmtpServer() {
+export async function startSmtpServer(optionOverrides = {}) {
   const emails = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -13,6 +13,7 @@ export async function startSmtpServer() {
       emails.push(await simpleParser(stream));
       callback();
     },
+    ...optionOverrides,
   });
   const socketServer = smtpServer.listen(0, '127.0.0.1');
   await once(socketServer, 'listening');

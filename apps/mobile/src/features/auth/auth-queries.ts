@@ -4,6 +4,7 @@ import type { EndpointInput } from '@shoe-repair/contract/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage, showApiErrorToast } from '../../api/error-messages';
 import { useApi } from '../../api/use-api';
+import { useRequestId } from '../../api/use-request-id';
 import { useSession } from '../../session/session-context';
 import { useInterfaceLanguage } from '../../ui/use-interface-language';
 
@@ -21,9 +22,10 @@ export function useSendSignInCode(onSent: (email: string) => void) {
 export function useSignIn(onInvalidCode: (message: string) => void) {
   const { callEndpoint } = useApi();
   const { startSession } = useSession();
+  const { requestId } = useRequestId();
   const mutation = useMutation({
     async mutationFn(credentials: EndpointInput<typeof createSessionEndpoint>) {
-      const { token } = await callEndpoint(createSessionEndpoint, credentials);
+      const { token } = await callEndpoint(createSessionEndpoint, { ...credentials, requestId });
       await startSession(token);
     },
     onError(error, credentials): void {

@@ -4,13 +4,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     do $$
     begin
-      -- Roles belong to the cluster, so another database's migration may create this one first.
+      -- Roles belong to the cluster. An administrator may have set this one up for a user without
+      -- CREATEROLE, and another database's migration may be setting it up concurrently.
       begin
-        create role shoe_repair_tenant nologin;
+        if to_regrole('shoe_repair_tenant') is null then
+          create role shoe_repair_tenant nologin;
+        end if;
       exception when duplicate_object or unique_violation then null;
       end;
       begin
-        grant shoe_repair_tenant to current_user;
+        if not pg_has_role('shoe_repair_tenant', 'usage') then
+          grant shoe_repair_tenant to current_user;
+        end if;
       exception when unique_violation then null;
       end;
     end $$;

@@ -3,15 +3,15 @@ import type { createSessionEndpoint } from '@shoe-repair/contract/auth';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { PublicContext } from '../../http/context.ts';
 import { consumeEmailCode } from './email-code.ts';
-import { generateSessionToken, hashSessionToken } from './session-token.ts';
+import { deriveSessionToken, hashSessionToken } from './session-token.ts';
 
-/** Creates the user on their first sign-in. */
+/** Creates the user on their first sign-in. A repeated request returns the same session. */
 export async function createSession(
   context: PublicContext,
-  { email, code }: ParsedInput<typeof createSessionEndpoint>,
+  { email, code, requestId = randomUUID() }: ParsedInput<typeof createSessionEndpoint>,
 ): Promise<{ token: string }> {
   const { database, currentTime } = context;
-  const language = await consumeEmailCode(context, { email, purpose: 'signIn' }, code);
+  const language = await consumeEmailCode(context, { email, purpose: 'signIn' }, code, requestId);
   const user = await database
     .insertInto('users')
     .values({ id: randomUUID(), email, language, createdAt: currentTime })
@@ -20,10 +20,11 @@ export async function createSession(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const token = generateSessionToken();
+  const token = deriveSessionToken(context.authSecret, { email, code, requestId });
   await database
     .insertInto('sessions')
     .values({ tokenHash: hashSessionToken(token), userId: user.id, lastUsedAt: currentTime })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   return { token };
 }

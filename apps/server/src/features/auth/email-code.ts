@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@shoe-repair/contract/auth';
 import type { Language } from '@shoe-repair/domain/language';
@@ -28,7 +28,7 @@ interface EmailCodeKey {
   purpose: Tables['emailCodes']['purpose'];
 }
 
-/** Replaces any earlier code for the same email and purpose, and mails the new one. */
+/** Mails a new code, which then replaces any earlier one for the same email and purpose. */
 export async function sendEmailCode(
   context: PublicContext,
   { language, ...key }: EmailCodeKey & { language: Language },
@@ -38,6 +38,14 @@ export async function sendEmailCode(
   await context.rateLimiter.countRequest(CODE_LIMITS_PER_EMAIL, key.email);
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  try {
+    await context.mailer.sendEmail(renderEmail(key.email, language, composeEmail(code)));
+  } catch (cause) {
+    // No code is stored, so there is nothing to guess, and an outage must not lock the user out.
+    await context.rateLimiter.uncountRequest(CODE_LIMITS_PER_EMAIL, key.email);
+    throw new ApiError('mailUnavailable', 'the SMTP server did not accept the email', { cause });
+  }
+
   const values = {
     codeHmac: computeCodeHmac(context.authSecret, key, code),
     language,
@@ -49,24 +57,22 @@ export async function sendEmailCode(
     .values({ ...key, ...values })
     .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
-
-  try {
-    await context.mailer.sendEmail(renderEmail(key.email, language, composeEmail(code)));
-  } catch (cause) {
-    throw new ApiError('mailUnavailable', 'the SMTP server did not accept the email', { cause });
-  }
 }
 
-/** Verifies and deletes the code. Returns the language that it was requested in. */
+/**
+ * Verifies the code and binds it to `requestId`, so that only a repetition of the same request can
+ * use it again. Returns the language that it was requested in.
+ */
 export async function consumeEmailCode(
   context: PublicContext,
   key: EmailCodeKey,
   code: string,
+  requestId: string = randomUUID(),
 ): Promise<Language> {
   await context.rateLimiter.countRequest(ATTEMPT_LIMITS_PER_ADDRESS, context.clientAddress);
 
   // Each statement commits alone: a failed attempt stays counted, and concurrent attempts can
-  // neither exceed `MAX_ATTEMPT_COUNT` nor delete the row twice.
+  // neither exceed `MAX_ATTEMPT_COUNT` nor bind the code twice.
   await context.database
     .updateTable('emailCodes')
     .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
@@ -75,10 +81,13 @@ export async function consumeEmailCode(
     .where('expiresAt', '>', context.currentTime.toISOString())
     .returning('attemptCount')
     .executeTakeFirstOrThrow(createInvalidCodeError);
+  const unusedCodeHmac = computeCodeHmac(context.authSecret, key, code);
+  const usedCodeHmac = computeCodeHmac(context.authSecret, key, `${code}:${requestId}`);
   const { language } = await context.database
-    .deleteFrom('emailCodes')
+    .updateTable('emailCodes')
+    .set({ codeHmac: usedCodeHmac })
     .where((builder) => builder.and(key))
-    .where('codeHmac', '=', computeCodeHmac(context.authSecret, key, code))
+    .where('codeHmac', 'in', [unusedCodeHmac, usedCodeHmac])
     .returning('language')
     .executeTakeFirstOrThrow(createInvalidCodeError);
   return language;

@@ -1,11 +1,16 @@
-import { hash, randomBytes } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 import { addDaysToTime } from '@shoe-repair/domain/calendar-date';
 
-const TOKEN_BYTE_COUNT = 32;
 const MAX_IDLE_DAY_COUNT = 90;
 
-export function generateSessionToken(): string {
-  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+/** Deriving the token lets a repeated sign-in return it again without the database storing it. */
+export function deriveSessionToken(
+  secret: string,
+  { email, code, requestId }: { email: string; code: string; requestId: string },
+): string {
+  return createHmac('sha256', secret)
+    .update(`session:${email}:${code}:${requestId}`)
+    .digest('base64url');
 }
 
 export function hashSessionToken(token: string): string {

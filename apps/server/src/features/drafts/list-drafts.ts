@@ -1,19 +1,15 @@
 import type { Draft, listDraftsEndpoint } from '@shoe-repair/contract/drafts';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import { idSchema, timestampSchema } from '@shoe-repair/contract/field-schemas';
 import type { Page } from '@shoe-repair/contract/pagination';
-import { z } from 'zod';
-import { createPage, parseCursor } from '../../database/pagination.ts';
+import { createPage, parseCursor, timeSortKeySchema } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { convertToDraft, selectDraftRows } from './draft-row.ts';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listDrafts(
   { transaction }: MemberContext,
   { cursor, limit }: ParsedInput<typeof listDraftsEndpoint>,
 ): Promise<Page<Draft>> {
-  const previousSortKey = parseCursor(cursor, sortKeySchema);
+  const previousSortKey = parseCursor(cursor, timeSortKeySchema);
   let query = selectDraftRows(transaction)
     .where('status', '=', 'draft')
     .orderBy('updatedAt', 'desc')

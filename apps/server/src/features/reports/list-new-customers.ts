@@ -1,21 +1,17 @@
 import type { Customer } from '@shoe-repair/contract/customer-directory';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import { idSchema, timestampSchema } from '@shoe-repair/contract/field-schemas';
 import type { Page } from '@shoe-repair/contract/pagination';
 import type { listNewCustomersEndpoint } from '@shoe-repair/contract/reports';
-import { z } from 'zod';
-import { createPage, parseCursor } from '../../database/pagination.ts';
+import { createPage, parseCursor, timeSortKeySchema } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { selectCustomers } from '../customers/select-customers.ts';
 import { matchNewCustomer } from './report-conditions.ts';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listNewCustomers(
   { transaction, business }: MemberContext,
   { cursor, limit, ...range }: ParsedInput<typeof listNewCustomersEndpoint>,
 ): Promise<Page<Customer>> {
-  const previousSortKey = parseCursor(cursor, sortKeySchema);
+  const previousSortKey = parseCursor(cursor, timeSortKeySchema);
   let query = selectCustomers(transaction)
     .where(matchNewCustomer(range, business.timeZone))
     .orderBy('createdAt', 'desc')

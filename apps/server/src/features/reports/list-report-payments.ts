@@ -1,22 +1,18 @@
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import { idSchema, timestampSchema } from '@shoe-repair/contract/field-schemas';
 import type { Page } from '@shoe-repair/contract/pagination';
 import type { listReportPaymentsEndpoint, ReportPayment } from '@shoe-repair/contract/reports';
 import type { NotNull } from 'kysely';
-import { z } from 'zod';
 import type { DatabaseTransaction } from '../../database/database.ts';
-import { createPage, parseCursor } from '../../database/pagination.ts';
+import { createPage, parseCursor, timeSortKeySchema } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { matchReportPayment } from './report-conditions.ts';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listReportPayments(
   { transaction, business }: MemberContext,
   input: ParsedInput<typeof listReportPaymentsEndpoint>,
 ): Promise<Page<ReportPayment>> {
   const { kind, method, memberId, cursor, limit, ...range } = input;
-  const previousSortKey = parseCursor(cursor, sortKeySchema);
+  const previousSortKey = parseCursor(cursor, timeSortKeySchema);
   let query = selectReportPayments(transaction)
     .where(matchReportPayment(range, business.timeZone))
     // `and` skips the properties that are `undefined`.

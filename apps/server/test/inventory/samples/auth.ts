@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getAccountEndpoint, updateAccountEndpoint } from '@shoe-repair/contract/account';
 import {
   createSessionEndpoint,
@@ -21,7 +22,7 @@ export default [
     role: 'public',
     async createInput({ callEndpoint, server, email }) {
       await callEndpoint(createSignInCodeEndpoint, { email });
-      return { email, code: server.mailer.getLatestCode(email) };
+      return { email, code: server.mailer.getLatestCode(email), requestId: randomUUID() };
     },
   },
   { endpoint: deleteSessionEndpoint, role: 'user' },

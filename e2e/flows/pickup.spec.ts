@@ -8,7 +8,32 @@ import {
   getReceipt,
 } from '../../apps/server/test/support/receipts.ts';
 import { createEmployee, createOwner } from '../../apps/server/test/support/users.ts';
+import {
+  createOwnerWithPrices,
+  pressButton,
+  toggleService,
+  typeNewCustomer,
+} from '../support/receipt-form.ts';
 import { test } from '../support/test.ts';
+
+test('takes a pair from Home to handover', async ({ page, server, openApp }) => {
+  await openApp(await createOwnerWithPrices(server));
+
+  await pressButton(page, 'New receipt');
+  await typeNewCustomer(page, 'Amira Haddad');
+  await toggleService(page, 'Half-sole €60');
+  await pressButton(page, 'Save');
+  await page.getByRole('img', { name: 'Receipt 1' }).waitFor();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Mark ready: receipt 1');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Hand over: receipt 1');
+  await pressButton(page, 'Take €60.00 and hand over');
+
+  await expect(
+    page.getByRole('button', { name: '1 Amira Haddad Half-sole Handed over Paid' }),
+  ).toBeVisible();
+});
 
 test('marks a job ready and opens its message in 2 taps', async ({
   page,

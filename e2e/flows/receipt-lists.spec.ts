@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { declarePhoto, uploadPhoto } from '../../apps/server/test/support/photos.ts';
 import { changeStatus, createReceipt } from '../../apps/server/test/support/receipts.ts';
@@ -53,6 +54,33 @@ test('All receipts loads the next page at the end of the list', async ({
     await page.mouse.wheel(0, 1_000);
     await expect(page.getByRole('button', { name: 'Jonas Weber' })).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test('a list of 5,000 mounts at most 40 rows after scrolling', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const owner = await createOwner(server);
+  const receipt = await createReceipt(owner);
+  const data = Array.from({ length: 5_000 }, (_, index) => ({
+    ...receipt,
+    id: randomUUID(),
+    number: 5_000 - index,
+  }));
+  await page.route('**/v1/receipts?*', (route) =>
+    route.fulfill({ json: { data, nextCursor: null } }),
+  );
+  await openApp(owner, '/receipts');
+  const firstRow = page.getByRole('button', { name: /^5000 Elif Demir/ });
+  await firstRow.hover();
+
+  await page.mouse.wheel(0, 200_000);
+
+  await expect(firstRow).toBeHidden();
+  const rowCount = await page.getByRole('button', { name: 'Elif Demir' }).count();
+  expect(rowCount).toBeGreaterThan(0);
+  expect(rowCount).toBeLessThanOrEqual(40);
 });
 
 test('a list loads thumbnails only', async ({ page, server, openApp }) => {

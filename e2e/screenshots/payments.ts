@@ -14,7 +14,7 @@ export const scenarios: Scenario[] = [
     isMainScreen: true,
     async run({ page, server, openApp, translate }) {
       const owner = await createDemoOwner(server);
-      const receipt = await findDemoReceipt(owner, 'ready');
+      const receipt = await findDemoReceipt(owner, 'open');
       await openApp(owner, `/receipts/${receipt.id}`);
       await page.getByRole('button', { name: translate('Hand over'), exact: true }).click();
       await page.getByRole('textbox', { name: translate('Cash given') }).fill('100');

@@ -220,7 +220,7 @@ test('links to the settings when saving is not permitted', async () => {
   dependencies.imageFiles.saveToGallery.mockResolvedValue('permissionDenied');
   await pressButton('Save image');
 
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(dependencies.urlOpener.openAppSettings).toHaveBeenCalled();
 });

@@ -23,7 +23,7 @@ export function useImageActions() {
     try {
       if ((await imageFiles.saveToGallery(imageUris)) === 'permissionDenied') {
         showErrorToast(t`To save images, allow this app to add to your photos.`, {
-          label: t`Open settings`,
+          label: t`Open Settings`,
           onPress: () => void urlOpener.openAppSettings(),
         });
         return;

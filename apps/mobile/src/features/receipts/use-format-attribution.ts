@@ -6,15 +6,15 @@ import { useMembership } from '../../session/membership-context';
 import { useIsRtl } from '../../ui/use-interface-language';
 
 const YEAR_LENGTH = 4;
-/** The right-to-left mark keeps the date's first number from joining a name in Latin script. */
-const RTL_SEPARATOR = '\u200F · ';
+/** Around a Latin name, it keeps the line right-to-left and the day number with its month. */
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Returns a formatter for "member · time" that omits today's date and the current year. */
 export function useFormatAttribution() {
   const { t } = useLingui();
   const format = useFormat();
   const today = useToday();
-  const separator = useIsRtl() ? RTL_SEPARATOR : ' · ';
+  const directionMark = useIsRtl() ? RIGHT_TO_LEFT_MARK : '';
   const { timeZone } = useMembership().business;
 
   function formatTimestamp(timestamp: string): string {
@@ -26,6 +26,8 @@ export function useFormatAttribution() {
     return format.formatDateTime(timestamp, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
   }
 
-  return (memberName: string | null, timestamp: string) =>
-    [memberName ?? t`Former employee`, formatTimestamp(timestamp)].join(separator);
+  return (memberName: string | null, timestamp: string) => {
+    const name = memberName ?? t`Former employee`;
+    return `${directionMark}${name}${directionMark} · ${formatTimestamp(timestamp)}`;
+  };
 }

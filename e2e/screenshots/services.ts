@@ -1,15 +1,12 @@
 import { listServicesEndpoint } from '@shoe-repair/contract/catalog';
 import { createService, updateService } from '../../apps/server/test/support/services.ts';
 import { createEmployee, createOwner } from '../../apps/server/test/support/users.ts';
+import { createOwnerWithPrices } from '../support/receipt-form.ts';
 import type { Scenario } from '../support/scenario.ts';
 
-const BUILT_IN_LIST_PRICES = [2_500, 3_500, 0, 6_000, 8_500, 4_000];
-
 async function createOwnerWithCatalog(server) {
-  const owner = await createOwner(server);
-  for (const [index, listPrice] of BUILT_IN_LIST_PRICES.entries()) {
-    await updateService(owner, owner.services[index], { listPrice });
-  }
+  const owner = await createOwnerWithPrices(server);
+  await createService(owner, { name: 'Stretching', listPrice: 0 });
   await createService(owner, { name: 'Zipper repair', listPrice: 1_850 });
   await createService(owner, {
     name: 'Full Goodyear-welt resole with oak-bark leather, new cork filling and toe plates',

@@ -32,5 +32,5 @@ export function BusinessDefaultsSection() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -11,7 +11,7 @@ export default [
     endpoint: createServiceEndpoint,
     role: 'member',
     permission: 'manageServices',
-    createInput: () => ({ id: randomUUID(), name: 'Zipper repair', listPrice: 1_800 }),
+    createInput: () => ({ id: randomUUID(), name: `Repair ${randomUUID()}`, listPrice: 1_800 }),
   },
   {
     endpoint: updateServiceEndpoint,

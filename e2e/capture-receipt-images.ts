@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { getReceiptImage } from '../apps/server/test/support/sharing.ts';
+import { getReceiptImage, getTagImage } from '../apps/server/test/support/sharing.ts';
 import { createOwner } from '../apps/server/test/support/users.ts';
 import { createSampleReceipt } from './support/create-sample-receipt.ts';
 import { test } from './support/test.ts';
@@ -21,11 +21,15 @@ const SAMPLES = [
 ];
 
 for (const [language, countryCode, currency, name, customerName, phone] of SAMPLES) {
-  test(`receipt image in ${language}`, async ({ server }) => {
+  test(`receipt image and tag in ${language}`, async ({ server }) => {
     const owner = await createOwner(server, { language, countryCode, currency, name });
     const receipt = await createSampleReceipt(owner, { customer: { name: customerName, phone } });
 
     await writeImage(`receipt-${language}.png`, await getReceiptImage(owner, receipt.id));
+    await writeImage(
+      `tag-${language}.png`,
+      await getTagImage(owner, receipt.id, receipt.items[0].id),
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Billing } from './adapters/billing';
+import type { CodeScanner } from './adapters/code-scanner';
 import type { CrashReporter } from './adapters/crash-reporter';
 import type { DeviceLocale } from './adapters/device-locale';
 import type { Haptics } from './adapters/haptics';
@@ -32,6 +33,7 @@ export interface AppDependencies {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   urlOpener: UrlOpener;
+  codeScanner: CodeScanner;
   billing: Billing;
   imageFiles: ImageFiles;
   shareSheet: ShareSheet;

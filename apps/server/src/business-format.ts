@@ -18,12 +18,18 @@ const DATE_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type RegionSettings = Pick<Business, 'language' | 'countryCode' | 'currency' | 'timeZone'>;
 type DateStyle = keyof typeof DATE_STYLES;
 
 export type BusinessFormat = ReturnType<typeof createBusinessFormat>;
 
 /** Returns the catalog and formatters for text that a customer of `business` reads. */
-export function createBusinessFormat({ language, countryCode, currency, timeZone }: Business) {
+export function createBusinessFormat({
+  language,
+  countryCode,
+  currency,
+  timeZone,
+}: RegionSettings) {
   const locale = getLocale(language, countryCode);
   return {
     i18n: createI18n(language),

@@ -13,6 +13,7 @@ import { receiptImageRoutes } from './features/receipt-images/routes.ts';
 import { receiptRoutes } from './features/receipts/routes.ts';
 import { reportRoutes } from './features/reports/routes.ts';
 import { sharingRoutes } from './features/sharing/routes.ts';
+import { statusLinkRoutes } from './features/status-links/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
 
 export const ROUTES = [
@@ -31,5 +32,6 @@ export const ROUTES = [
   ...receiptRoutes,
   ...reportRoutes,
   ...sharingRoutes,
+  ...statusLinkRoutes,
   ...teamRoutes,
 ];

@@ -20,6 +20,16 @@ export const getReceiptImageEndpoint = {
   output: bytesSchema,
 } as const;
 
+/** A black-and-white label for one item, for 58 mm and label printers. */
+export const getTagImageEndpoint = {
+  method: 'GET',
+  path: '/v1/receipts/:receiptId/items/:itemId/tag',
+  access: { role: 'member' },
+  download: { contentType: 'image/png' },
+  input: z.object({ receiptId: idSchema, itemId: idSchema }),
+  output: bytesSchema,
+} as const;
+
 /** Renders a sample receipt with business details that have not been saved. It stores nothing. */
 export const previewReceiptImageEndpoint = {
   method: 'POST',

@@ -3,6 +3,7 @@ import { createHostedBilling } from '../../src/adapters/billing';
 import { getDeviceLocale } from '../../src/adapters/device-locale';
 import type { AppDependencies } from '../../src/app-dependencies';
 import { readConfig } from '../../src/read-config';
+import { browserCodeScanner } from './browser-code-scanner';
 import { browserImageFiles } from './browser-image-files';
 import { applyBrowserLayoutDirection } from './browser-layout-direction';
 import { browserNetworkStatus } from './browser-network-status';
@@ -33,6 +34,7 @@ export function createBrowserDependencies(): AppDependencies {
     photoPicker: browserPhotoPicker,
     photoStore: browserPhotoStore,
     urlOpener: browserUrlOpener,
+    codeScanner: browserCodeScanner,
     billing: createHostedBilling(browserUrlOpener.openUrl),
     imageFiles: browserImageFiles,
     shareSheet: browserShareSheet,

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import type { AppDependencies } from '../app-dependencies';
 import type { AppConfig } from '../read-config';
+import { nativeCodeScanner } from './code-scanner';
 import type { CrashReporter } from './crash-reporter';
 import { getDeviceLocale } from './device-locale';
 import { nativeHaptics } from './haptics';
@@ -40,6 +41,7 @@ export function createNativeDependencies(
     photoPicker: nativePhotoPicker,
     photoStore: nativePhotoStore,
     urlOpener: nativeUrlOpener,
+    codeScanner: nativeCodeScanner,
     billing: nativeBilling,
     imageFiles: nativeImageFiles,
     shareSheet: nativeShareSheet,

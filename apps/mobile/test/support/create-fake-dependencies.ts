@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CURRENT_TIME } from './current-time';
+import { createFakeCodeScanner } from './fake-code-scanner';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakePhotoStore } from './fake-photo-store';
 import { createFakeImageFiles } from './fake-image-files';
@@ -32,6 +33,7 @@ export function createFakeDependencies({ token = null, isOnline = true, language
       startPurchase: jest.fn(async () => {}),
       manageSubscription: jest.fn(async () => {}),
     },
+    codeScanner: createFakeCodeScanner(),
     urlOpener: { openUrl: jest.fn(async () => 'opened'), openAppSettings: jest.fn(async () => {}) },
   };
 }

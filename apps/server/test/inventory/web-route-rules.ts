@@ -3,6 +3,7 @@
  *
  * - `public`: anyone.
  * - `sessionCookie`: a user who signed in on the web account page.
+ * - `statusToken`: anyone who has the receipt's status link.
  * - `providerSignature`: the billing provider.
  */
 export const WEB_ROUTE_RULES = {
@@ -16,5 +17,6 @@ export const WEB_ROUTE_RULES = {
   'POST /account/deletion-withdrawal': 'sessionCookie',
   'GET /billing/return': 'public',
   'GET /fonts/:fileName': 'public',
+  'GET /r/:token': 'statusToken',
   'POST /v1/billing-events': 'providerSignature',
 };

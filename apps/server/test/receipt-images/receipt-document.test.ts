@@ -16,6 +16,7 @@ const DEPOSIT = { kind: 'payment', method: 'cash', amount: 3_000, voidedAt: null
 const RECEIPT = {
   number: 1042,
   status: 'open',
+  statusUrl: 'https://example.com',
   customer: { name: 'Elif Demir', phone: '+353855550147' },
   orderDate: '2027-01-09',
   pickupDate: '2027-01-12',
@@ -27,9 +28,11 @@ const RECEIPT = {
   balance: 7_000,
 };
 
-function readReceiptLines(receiptOverrides, businessOverrides = {}) {
+async function readReceiptLines(receiptOverrides, businessOverrides = {}) {
   const business = { ...BUSINESS_INPUT, ...businessOverrides };
-  return readDocumentLines(buildReceiptDocument(business, { ...RECEIPT, ...receiptOverrides }));
+  return readDocumentLines(
+    await buildReceiptDocument(business, { ...RECEIPT, ...receiptOverrides }),
+  );
 }
 
 test('prints every part of an open receipt', async () => {

@@ -26,6 +26,7 @@ test('a receipt message carries the business, number, pickup date and balance', 
     'Hello Elif Demir, here is your receipt.',
     'Pickup for number 1 is on Tuesday, 12 January.',
     '€70.00 is left to pay.',
+    expect.stringMatching(/^Follow your repair: http:\S+\/r\/[\w-]{22}$/),
     'Corner Cobbler',
   ]);
 });
@@ -39,6 +40,7 @@ test('a ready message for a paid receipt asks for no money', async () => {
     'Hello Elif Demir, your repair is ready.',
     'Number 1, due on Tuesday, 12 January, can be picked up now.',
     'Nothing is left to pay.',
+    expect.stringMatching(/^Follow your repair: http:\S+\/r\/[\w-]{22}$/),
     'Corner Cobbler',
   ]);
 });

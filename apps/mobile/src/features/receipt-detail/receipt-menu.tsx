@@ -7,6 +7,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -18,6 +19,7 @@ import { IconButton } from '../../ui/icon-button';
 import { showErrorToast } from '../../ui/toast';
 import { openPaywall } from '../billing/open-paywall';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
+import { usePrintTags } from '../tags/tag-queries';
 
 interface ReceiptMenuProps {
   receipt: ReceiptSummary;
@@ -31,6 +33,7 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
   const isPremium = useIsPremium();
   const isOffline = useIsOffline();
   const changeStatus = useChangeReceiptStatus();
+  const printTags = usePrintTags();
   const [isVisible, setIsVisible] = useState(false);
   const { number: receiptNumber, status } = receipt;
 
@@ -42,6 +45,12 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
     : t`Ask the owner or whoever took this receipt in.`;
 
   const actions: (SheetAction | false)[] = [
+    {
+      label: t`Print tags`,
+      icon: Printer,
+      disabled: isOffline,
+      onPress: () => printTags.mutate([receipt.id]),
+    },
     canEditReceipt(status) &&
       restrictAction(editRestriction, {
         label: t`Edit receipt`,
@@ -80,7 +89,7 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
       <IconButton
         icon={Ellipsis}
         label={t`More actions`}
-        pending={changeStatus.isPending}
+        pending={changeStatus.isPending || printTags.isPending}
         onPress={() => setIsVisible(true)}
       />
       <ActionSheet

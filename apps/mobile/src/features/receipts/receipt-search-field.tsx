@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_SEARCH_QUERY_LENGTH } from '@shoe-repair/domain/limits';
 import { SearchField } from '../../ui/search-field';
+import { ScanButton } from '../tags/scan-button';
 
 interface ReceiptSearchFieldProps {
   value: string;
@@ -15,6 +16,7 @@ export function ReceiptSearchField(fieldProps: ReceiptSearchFieldProps) {
       label={t`Search receipts`}
       placeholder={t`Number, name or phone`}
       maxLength={MAX_SEARCH_QUERY_LENGTH}
+      trailing={<ScanButton />}
     />
   );
 }

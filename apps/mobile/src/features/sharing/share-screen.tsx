@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { QueryView } from '../../api/query-view';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { PrintTagsButton } from '../tags/print-tags-button';
 import { SharePreview } from './share-preview';
 import { SharePreviewSkeleton } from './share-preview-skeleton';
 import { useCustomerMessageQuery } from './sharing-queries';
@@ -22,7 +23,11 @@ export function ShareScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={titles[kind]} onClose={() => router.back()} />
+      <ScreenHeader
+        title={titles[kind]}
+        onClose={() => router.back()}
+        actions={messageQuery.data && <PrintTagsButton receipts={messageQuery.data.receipts} />}
+      />
       <QueryView query={messageQuery} skeleton={<SharePreviewSkeleton />}>
         {(message) => <SharePreview message={message} kind={kind} />}
       </QueryView>

@@ -33,6 +33,8 @@ export interface ReceiptTables {
     number: number | null;
     customerId: string | null;
     status: ReceiptStatus | 'draft';
+    /** The secret in the status link and the QR codes. */
+    statusToken: GeneratedAlways<string>;
     version: Generated<number>;
     orderDate: CalendarDate;
     pickupDate: CalendarDate;

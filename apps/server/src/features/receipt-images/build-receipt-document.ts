@@ -10,9 +10,11 @@ import {
 } from './build-receipt-lines.ts';
 import { getBalanceLabel, getPickupLabel, getStatusLabel } from './receipt-labels.ts';
 import type { ImageDocument } from './render-png.ts';
+import { renderQrCode } from './render-qr-code.ts';
 import { selectPrintedPhotos } from './select-printed-photos.ts';
 
 const RECEIPT_WIDTH = 340;
+const QR_CODE_SIZE = 77;
 
 export interface PrintedReceipt extends Pick<
   Receipt,
@@ -21,10 +23,14 @@ export interface PrintedReceipt extends Pick<
   customer: { name: string; phone: string | null };
   items: PrintedItem[];
   payments: PrintedPayment[];
+  statusUrl: string;
 }
 
 /** The `src` of each photo in the document is that photo's id. */
-export function buildReceiptDocument(business: Business, receipt: PrintedReceipt): ImageDocument {
+export async function buildReceiptDocument(
+  business: Business,
+  receipt: PrintedReceipt,
+): Promise<ImageDocument> {
   const format = createBusinessFormat(business);
   const { i18n } = format;
   const html = renderTemplate('receipt-image', business.language, {
@@ -37,6 +43,7 @@ export function buildReceiptDocument(business: Business, receipt: PrintedReceipt
       ...selectPrintedPhotos(item.photos, receipt.items.length),
     })),
     paymentLines: buildPaymentLines(format, receipt.payments),
+    qrCodeSvg: await renderQrCode(receipt.statusUrl, QR_CODE_SIZE),
     labels: {
       status: getStatusLabel(format, receipt.status),
       pickup: getPickupLabel(format, receipt),

@@ -5,7 +5,7 @@ import type { ImageSource } from '@takumi-rs/core';
 import type { MemberIoContext } from '../../http/context.ts';
 import { runImageTask } from '../../run-image-task.ts';
 import { getPhotoPath } from '../photos/photo-path.ts';
-import { getReceipt } from '../receipts/get-receipt.ts';
+import { getReceiptWithStatusUrl } from '../status-links/get-receipt-with-status-url.ts';
 import { buildReceiptDocument } from './build-receipt-document.ts';
 import { renderPng } from './render-png.ts';
 import { selectPrintedPhotos } from './select-printed-photos.ts';
@@ -14,13 +14,12 @@ export async function getReceiptImage(
   context: MemberIoContext,
   { receiptId }: ParsedInput<typeof getReceiptImageEndpoint>,
 ): Promise<Uint8Array> {
-  const receipt = await context.runTenantTransaction((memberContext) =>
-    getReceipt(memberContext, receiptId),
-  );
+  const receipt = await getReceiptWithStatusUrl(context, receiptId);
   // Thumbnails are read inside the task, so that queued requests hold none in memory.
   return runImageTask(async () => {
     const images = await readThumbnails(context, receipt);
-    return renderPng({ ...buildReceiptDocument(context.business, receipt), images });
+    const document = await buildReceiptDocument(context.business, receipt);
+    return renderPng({ ...document, images });
   });
 }
 

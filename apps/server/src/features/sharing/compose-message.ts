@@ -2,12 +2,17 @@ import type { Business } from '@shoe-repair/contract/businesses';
 import type { MessageKind } from '@shoe-repair/contract/customer-messages';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { sumAmounts } from '@shoe-repair/domain/money';
+import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { createBusinessFormat, type BusinessFormat } from '../../business-format.ts';
+
+interface LinkedReceipt extends ReceiptSummary {
+  statusUrl: string;
+}
 
 interface MessageContent {
   kind: MessageKind;
   customerName: string;
-  receipts: ReceiptSummary[];
+  receipts: LinkedReceipt[];
 }
 
 /** Every sentence has its own line, because languages differ in how they separate sentences. */
@@ -42,8 +47,15 @@ function composeGreeting(
   );
 }
 
-function composeReceiptParagraph(format: BusinessFormat, receipt: ReceiptSummary): string {
-  return [describeStatus(format, receipt), describeBalance(format, receipt)].join('\n');
+function composeReceiptParagraph(format: BusinessFormat, receipt: LinkedReceipt): string {
+  const { i18n } = format;
+  const lines = [
+    describeStatus(format, receipt),
+    describeBalance(format, receipt),
+    isActiveStatus(receipt.status) &&
+      i18n._('Follow your repair: {url}', { url: receipt.statusUrl }),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 function describeStatus(format: BusinessFormat, receipt: ReceiptSummary): string {

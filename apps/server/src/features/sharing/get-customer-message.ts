@@ -5,18 +5,24 @@ import type {
   getCustomerMessageEndpoint,
 } from '@shoe-repair/contract/customer-messages';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import type { MemberContext } from '../../http/context.ts';
+import { buildStatusUrl } from '@shoe-repair/domain/status-link';
+import type { MemberIoContext } from '../../http/context.ts';
 import { addBalance, selectReceiptSummaries } from '../receipts/receipt-summary.ts';
 import { composeMessage } from './compose-message.ts';
 
 export async function getCustomerMessage(
-  { transaction, business }: MemberContext,
+  { runTenantTransaction, business, publicUrl }: MemberIoContext,
   { receiptIds, kind }: ParsedInput<typeof getCustomerMessageEndpoint>,
 ): Promise<CustomerMessage> {
-  const rows = await selectReceiptSummaries(transaction)
-    .where('receipts.id', 'in', receiptIds)
-    .execute();
-  const receipts = rows.map(addBalance).toSorted((first, second) => first.number - second.number);
+  const rows = await runTenantTransaction(({ transaction }) =>
+    selectReceiptSummaries(transaction)
+      .select('receipts.statusToken')
+      .where('receipts.id', 'in', receiptIds)
+      .execute(),
+  );
+  const receipts = rows
+    .map((row) => ({ ...addBalance(row), statusUrl: buildStatusUrl(publicUrl, row.statusToken) }))
+    .toSorted((first, second) => first.number - second.number);
 
   const customer = receipts[0]?.customer;
   if (!customer || receipts.length < new Set(receiptIds).size) {

@@ -2,11 +2,11 @@ import {
   getCustomerMessageEndpoint,
   recordMessageOpenedEndpoint,
 } from '@shoe-repair/contract/customer-messages';
-import { createMemberRoute } from '../../http/route.ts';
+import { createMemberIoRoute, createMemberRoute } from '../../http/route.ts';
 import { getCustomerMessage } from './get-customer-message.ts';
 import { recordMessageOpened } from './record-message-opened.ts';
 
 export const sharingRoutes = [
-  createMemberRoute(getCustomerMessageEndpoint, getCustomerMessage),
+  createMemberIoRoute(getCustomerMessageEndpoint, getCustomerMessage),
   createMemberRoute(recordMessageOpenedEndpoint, recordMessageOpened),
 ];

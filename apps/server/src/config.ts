@@ -58,11 +58,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   // Billing is optional, but one Stripe variable makes the others required.
   const usesStripe = Object.keys(stripeVariables).some((name) => name in variables);
-  const result = (usesStripe ? configWithStripeSchema : configSchema).safeParse(variables, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
+  const result = (usesStripe ? configWithStripeSchema : configSchema).safeParse(variables);
   if (!result.success) {
-    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    const lines = result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `  ${name}: ${name in variables ? message : 'is required'}`;
+    });
     throw new Error(`invalid environment variables:\n${lines.join('\n')}`);
   }
   return result.data;

@@ -20,18 +20,26 @@ export function registerRoutes(
   server: FastifyInstance,
   { context, routes }: { context: ServerContext; routes: Route[] },
 ): void {
-  const uploadContentTypes = routes.flatMap(({ endpoint }) => endpoint.upload?.contentType ?? []);
-  server.addContentTypeParser(
-    [...new Set(uploadContentTypes)],
-    { parseAs: 'buffer' },
-    (_request, body, done) => done(null, body),
-  );
   server.removeContentTypeParser('text/plain');
   server.decorateRequest('session', null);
 
   for (const route of routes) {
-    registerRoute(server, context, route);
+    // A plugin for each route, because Fastify scopes body parsers by plugin.
+    server.register(async (routeScope) => {
+      if (route.endpoint.upload) {
+        acceptBinaryBody(routeScope, route.endpoint.upload.contentType);
+      }
+      registerRoute(routeScope, context, route);
+    });
   }
+}
+
+/** Replaces the JSON parser, which would otherwise get the upload's higher body limit. */
+function acceptBinaryBody(server: FastifyInstance, contentType: string): void {
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser(contentType, { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
 }
 
 function registerRoute(server: FastifyInstance, context: ServerContext, route: Route): void {

@@ -2,17 +2,10 @@ import { createCheckoutEndpoint, getPremiumPriceEndpoint } from '@shoe-repair/co
 import { describe, expect, test } from 'vitest';
 import { parseConfig } from '../../src/config.ts';
 import { deliverEvent, signEvent } from '../support/fake-stripe/start-fake-stripe.ts';
+import { REQUIRED_VARIABLES } from '../support/required-variables.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createOwner } from '../support/users.ts';
 
-const REQUIRED_VARIABLES = {
-  DATABASE_URL: 'postgres://localhost/shoe_repair',
-  SMTP_URL: 'smtp://localhost',
-  MAIL_FROM: 'shop@example.com',
-  PUBLIC_URL: 'https://example.com',
-  PHOTO_DIRECTORY: 'photos',
-  AUTH_SECRET: 'x'.repeat(32),
-};
 const STRIPE_VARIABLES = {
   STRIPE_SECRET_KEY: 'sk_test_1',
   STRIPE_WEBHOOK_SECRET: 'whsec_1',

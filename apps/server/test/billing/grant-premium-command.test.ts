@@ -27,6 +27,14 @@ test('grants Premium through the end of the date in the business time zone', asy
   expect(await getBillingState(owner)).toMatchObject({ plan: 'premium' });
 });
 
+test('supports a time zone alias that PostgreSQL lacks', async () => {
+  const owner = await createOwner(server, { timeZone: 'US/Pacific-New' });
+
+  const { stdout } = await runCommand(owner.email, '2027-01-31');
+
+  expect(stdout).toBe('Corner Cobbler has Premium until 2027-02-01T07:59:59.000Z\n');
+});
+
 test('a past date revokes the grant', async () => {
   const owner = await createOwner(server, { plan: 'premium' });
 

@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/test/**/*.test.ts'],
+          include: ['{apps/server,benchmarks}/test/**/*.test.ts'],
           globalSetup: 'apps/server/test/support/global-setup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,

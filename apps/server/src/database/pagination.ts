@@ -20,10 +20,11 @@ export function createPage<Row>(
   if (rows.length <= limit || lastRow === undefined) {
     return { data, nextCursor: null };
   }
-  return {
-    data,
-    nextCursor: Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url'),
-  };
+  return { data, nextCursor: encodeCursor(getSortKey(lastRow)) };
+}
+
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
 /** Returns the sort key that `createPage` stored in `cursor`, or `null` for the first page. */

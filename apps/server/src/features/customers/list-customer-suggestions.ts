@@ -22,14 +22,21 @@ export async function listCustomerSuggestions(
   }
   // Only a few rows are returned, so names with a word that starts with the query come first.
   const hasWordPrefix = sql`strpos(' ' || search_name, ' ' || ${searchQuery.nameWords[0]}) > 0`;
+  // Selecting only ids makes a name search an index-only scan of `customers_by_name`.
+  const suggestedIds = transaction
+    .selectFrom('customers')
+    .select('id')
+    .where(matchCustomer(searchQuery))
+    .orderBy(hasWordPrefix, 'desc')
+    .orderBy('searchName')
+    .limit(MAX_SUGGESTION_COUNT);
   const data = await transaction
     .selectFrom('customers')
     .select(['id', 'name', 'phone'])
     .select(selectReceiptCount)
-    .where(matchCustomer(searchQuery))
+    .where('id', 'in', suggestedIds)
     .orderBy(hasWordPrefix, 'desc')
     .orderBy('searchName')
-    .limit(MAX_SUGGESTION_COUNT)
     .execute();
   return { data, nextCursor: null };
 }

@@ -3,16 +3,20 @@ import type { Page } from '@shoe-repair/contract/pagination';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { isDueFilter, type listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
 import { parseSearchQuery } from '@shoe-repair/domain/search-query';
+import { expressionBuilder } from 'kysely';
 import { z } from 'zod';
+import type { Tables } from '../../database/database.ts';
 import { createPage, parseCursor } from '../../database/pagination.ts';
 import { assertPremium } from '../../http/access.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { matchReceiptCustomer } from './match-receipt-customer.ts';
 import { matchReceiptFilter } from './match-receipt-filter.ts';
 import { addBalance, selectReceiptSummaries } from './receipt-summary.ts';
+import { searchReceiptNumbers } from './search-receipt-numbers.ts';
 
 /** The exact number match sorts first, so its sort key is above every receipt number. */
 const EXACT_MATCH_SORT_KEY = 2 ** 31 - 1;
+
+const builder = expressionBuilder<Tables, 'receipts'>();
 
 export async function listReceipts(
   context: MemberContext,
@@ -25,23 +29,30 @@ export async function listReceipts(
   const searchQuery = parseSearchQuery(query, business.countryCode);
   const exactNumber = searchQuery?.receiptNumber ?? null;
   const previousSortKey = parseCursor(cursor, z.int32());
-  const filteredReceipts = selectReceiptSummaries(transaction).where(
-    matchReceiptFilter(context, filter),
-  );
+  const filterCondition = matchReceiptFilter(context, filter);
 
-  let pageQuery = filteredReceipts.orderBy('number', 'desc').limit(limit + 1);
-  if (searchQuery) {
-    pageQuery = pageQuery.where(await matchReceiptCustomer(transaction, searchQuery));
-  }
+  let condition = filterCondition;
   if (exactNumber !== null) {
-    pageQuery = pageQuery.where('number', '!=', exactNumber);
+    condition = builder.and([condition, builder('number', '!=', exactNumber)]);
   }
   if (previousSortKey !== null) {
-    pageQuery = pageQuery.where('number', '<', previousSortKey);
+    condition = builder.and([condition, builder('number', '<', previousSortKey)]);
   }
-  const rows = await pageQuery.execute();
+  if (searchQuery) {
+    const page = { condition, limit: limit + 1 };
+    const numbers = await searchReceiptNumbers(transaction, searchQuery, page);
+    condition = builder('number', '=', builder.fn.any(builder.val(numbers)));
+  }
+
+  const receipts = selectReceiptSummaries(transaction);
+  const rows = await receipts
+    .where(condition)
+    .orderBy('number', 'desc')
+    .limit(limit + 1)
+    .execute();
   if (exactNumber !== null && previousSortKey === null) {
-    rows.unshift(...(await filteredReceipts.where('number', '=', exactNumber).execute()));
+    const exactMatch = receipts.where(filterCondition).where('number', '=', exactNumber);
+    rows.unshift(...(await exactMatch.execute()));
   }
 
   return createPage(rows.map(addBalance), limit, ({ number }) =>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { removePhotoEndpoint } from '@shoe-repair/contract/photos';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { getPhotoPath } from '../../src/features/photos/photo-path.ts';
@@ -63,6 +64,17 @@ test('deletes the temporary file of an interrupted write', async () => {
   await runCleanupAt(server, '2027-02-02T10:00Z');
 
   expect(await listBusinessFiles(owner)).toEqual(photoPaths);
+});
+
+test('keeps the files of a business that is not in the database', async () => {
+  const business = { id: randomUUID() };
+  const photoKey = { receiptId: randomUUID(), photoId: randomUUID() };
+  await photoStorage.writeFile(getPhotoPath(business.id, photoKey, 'full'), Buffer.from('photo'));
+
+  await runCleanupAt(server, '2027-02-01T10:00Z');
+  await runCleanupAt(server, '2027-02-02T10:00Z');
+
+  expect(await listBusinessFiles({ server, business })).toHaveLength(1);
 });
 
 test('only one of two concurrent runs scans the storage', async () => {

@@ -26,19 +26,28 @@ export async function syncSubscription(
   }
   const subscription = await provider.getSubscription(providerCustomerId);
 
-  await database
-    .with('updatedAccount', (query) =>
-      query
-        .updateTable('billingAccounts')
-        .set({ status: subscription.status, appliedSyncNumber: sync.number })
-        .where('businessId', '=', sync.businessId)
-        .where('appliedSyncNumber', '<', sync.number)
-        .returning('businessId'),
-    )
-    .updateTable('businesses')
-    .set({ paidUntil: getPaidUntil(subscription) })
-    .where('id', 'in', (builder) => builder.selectFrom('updatedAccount').select('businessId'))
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    // Erasure also locks the business before its billing account.
+    await transaction
+      .selectFrom('businesses')
+      .select('id')
+      .where('id', '=', sync.businessId)
+      .forNoKeyUpdate()
+      .execute();
+    await transaction
+      .with('updatedAccount', (query) =>
+        query
+          .updateTable('billingAccounts')
+          .set({ status: subscription.status, appliedSyncNumber: sync.number })
+          .where('businessId', '=', sync.businessId)
+          .where('appliedSyncNumber', '<', sync.number)
+          .returning('businessId'),
+      )
+      .updateTable('businesses')
+      .set({ paidUntil: getPaidUntil(subscription) })
+      .where('id', 'in', (builder) => builder.selectFrom('updatedAccount').select('businessId'))
+      .execute();
+  });
 }
 
 function getPaidUntil({ status, paidUntil }: Subscription): Date | null {

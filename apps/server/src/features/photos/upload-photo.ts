@@ -15,16 +15,23 @@ export async function uploadPhoto(
     return {};
   }
   const { full, thumbnail, width, height } = await encodePhoto(input.content);
-  await photoStorage.writeFile(getPhotoPath(business.id, input, 'full'), full);
-  await photoStorage.writeFile(getPhotoPath(business.id, input, 'thumbnail'), thumbnail);
+  const fullPath = getPhotoPath(business.id, input, 'full');
+  const thumbnailPath = getPhotoPath(business.id, input, 'thumbnail');
+  await photoStorage.writeFile(fullPath, full);
+  await photoStorage.writeFile(thumbnailPath, thumbnail);
 
   // The row changes last, so a photo that reads as uploaded always has its files.
-  await context.runTenantTransaction(({ transaction }) =>
+  const { numUpdatedRows } = await context.runTenantTransaction(({ transaction }) =>
     transaction
       .updateTable('photos')
       .set({ width, height })
       .where('id', '=', input.photoId)
-      .execute(),
+      .executeTakeFirstOrThrow(),
   );
+  // The row is gone. If the whole business was erased, the cleanup job would not delete these files.
+  if (numUpdatedRows === 0n) {
+    await photoStorage.deletePath(fullPath);
+    await photoStorage.deletePath(thumbnailPath);
+  }
   return {};
 }

@@ -14,6 +14,7 @@ export async function saveItems(
   itemInputs: ItemInput[],
 ): Promise<void> {
   const { transaction, business } = context;
+  assertNoPhotoMoved(receipt.items, itemInputs);
   const { data: catalog } = await listServices(context, {});
 
   const removedItemIds = receipt.items
@@ -48,6 +49,19 @@ export async function saveItems(
     );
   }
   await saveServiceIds(context, receipt.id, itemInputs);
+}
+
+/** On another item, the photo would get a new row and no longer count as uploaded. */
+function assertNoPhotoMoved(storedItems: Item[], itemInputs: ItemInput[]): void {
+  for (const item of storedItems) {
+    const otherPhotoIds = itemInputs
+      .filter(({ id }) => id !== item.id)
+      .flatMap((input) => input.photoIds);
+    const movedPhoto = item.photos.find(({ id }) => otherPhotoIds.includes(id));
+    if (movedPhoto) {
+      throw new ApiError('idConflict', `photo ${movedPhoto.id} belongs to item ${item.id}`);
+    }
+  }
 }
 
 async function saveServiceIds(

@@ -21,7 +21,6 @@ const chartPeriodSchema = z.object({
   endDate: calendarDateSchema,
   collected: z.int(),
 });
-export type ChartPeriod = z.output<typeof chartPeriodSchema>;
 
 export const reportSchema = z.object({
   payments: paymentTotalsSchema,

@@ -45,6 +45,13 @@ function renderReport(report = REPORT, url = '/reports') {
   return renderApp({ url, api, account });
 }
 
+async function renderCalendar() {
+  const app = await renderReport();
+  await app.user.press(await screen.findByRole('button', { name: 'Other dates' }));
+  await app.user.press(await screen.findByRole('radio', { name: /^Choose dates/ }));
+  return app;
+}
+
 test.each([
   [/^Collected/, '$150.00', listReportPaymentsEndpoint, { ...WEEK, kind: 'payment' }],
   [/^Card/, '$50.00', listReportPaymentsEndpoint, { ...WEEK, kind: 'payment', method: 'card' }],
@@ -95,7 +102,7 @@ test('requests the range of a preset from the menu', async () => {
   const { api, user } = await renderReport();
   await user.press(await screen.findByRole('button', { name: 'Other dates' }));
 
-  await user.press(await screen.findByRole('radio', { name: 'Last year' }));
+  await user.press(await screen.findByRole('radio', { name: /^Last year/ }));
 
   expect(api.getRequests(getReportEndpoint).at(-1)).toMatchObject({
     startDate: '2026-01-01',
@@ -104,15 +111,26 @@ test('requests the range of a preset from the menu', async () => {
 });
 
 test('reports the dates picked in the calendar', async () => {
-  const { user } = await renderReport();
-  await user.press(await screen.findByRole('button', { name: 'Other dates' }));
-  await user.press(await screen.findByRole('radio', { name: 'Choose dates' }));
+  const { user } = await renderCalendar();
 
   await user.press(await screen.findByRole('button', { name: '12' }));
   await user.press(screen.getByRole('button', { name: '15' }));
   await user.press(screen.getByRole('button', { name: 'Use these dates' }));
 
   expect(await screen.findByText('Collected · Jan 12 – Jan 15')).toBeOnTheScreen();
+});
+
+test('refuses a picked range of more than ten years', async () => {
+  const { user } = await renderCalendar();
+  await user.press(await screen.findByRole('button', { name: '12' }));
+  await user.press(screen.getByText('2027'));
+  await user.press(screen.getByTestId('btn-next'));
+  await user.press(screen.getByText('2038'));
+  await user.press(screen.getByRole('button', { name: '15' }));
+
+  await user.press(screen.getByRole('button', { name: 'Use these dates' }));
+
+  expect(await screen.findByText(/A report covers at most 10 years/)).toBeOnTheScreen();
 });
 
 test('says that the figures are not profit', async () => {

@@ -1,4 +1,4 @@
-import { Trans } from '@lingui/react/macro';
+import { Trans, useLingui } from '@lingui/react/macro';
 import type { Customer } from '@shoe-repair/contract/customer-directory';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -22,12 +22,13 @@ export const CustomerRow = memo(function CustomerRow({
   selected,
   onOpen,
 }: CustomerRowProps) {
+  const { t } = useLingui();
   const styles = useStyles();
   const balance = useFormat().formatAmount(customer.balance);
   return (
     <View style={[rowStyles.container, selected && styles.selected]}>
       <Pressable
-        accessibilityState={{ selected }}
+        accessibilityHint={selected ? t`Shown beside the list` : undefined}
         onPress={() => onOpen(customer.id)}
         style={rowStyles.content}
       >

@@ -14,7 +14,7 @@ export function CustomersGuard({ onBack, children }: { onBack?: () => void; chil
     <StateScreen title={t`Customers`} onBack={onBack}>
       <PremiumLockedState
         title={t`Know every customer`}
-        message={t`Premium gives each customer a page with their notes, receipts and balance due.`}
+        message={t`Premium gives each customer a page with notes, receipts and balance due.`}
       />
     </StateScreen>
   );

@@ -26,7 +26,7 @@ export function EmptyCustomerList({ searchQuery, addAction }: EmptyCustomerListP
     <CenteredEmptyState
       illustration={<Illustration pictures={['runningShoe', 'highHeeledShoe', 'mansShoe']} />}
       title={t`No customers yet`}
-      message={t`Everyone you write a receipt for appears here.`}
+      message={t`Everyone you write a receipt for appears here, with what they owe.`}
       action={addAction}
     />
   );

@@ -2,10 +2,16 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { DateRange } from '@shoe-repair/domain/date-range';
 import { MAX_REPORT_YEARS } from '@shoe-repair/domain/limits';
-import { isWithinReportLimit, type ReportPreset } from '@shoe-repair/domain/report-range';
+import {
+  getPresetRange,
+  isWithinReportLimit,
+  type ReportPreset,
+} from '@shoe-repair/domain/report-range';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useFormat } from '../../i18n/use-format';
+import { useFormatDateRange } from '../../i18n/use-format-date-range';
+import { useToday } from '../../i18n/use-today';
 import { DateRangePickerSheet } from '../../ui/date-range-picker-sheet';
 import { IconButton } from '../../ui/icon-button';
 import type { Option } from '../../ui/option-list';
@@ -26,6 +32,8 @@ interface RangeSelectorProps {
 export function RangeSelector({ selection, range, onChange }: RangeSelectorProps) {
   const { t } = useLingui();
   const { firstDayOfWeek } = useFormat();
+  const formatDateRange = useFormatDateRange();
+  const today = useToday();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const preset = typeof selection === 'string' ? selection : null;
@@ -35,12 +43,17 @@ export function RangeSelector({ selection, range, onChange }: RangeSelectorProps
     { value: 'thisMonth', label: t({ message: 'Month', comment: 'This month so far' }) },
   ];
   const menuOptions: Option<ReportPreset | 'custom'>[] = [
-    { value: 'yesterday', label: t`Yesterday` },
-    { value: 'lastMonth', label: t`Last month` },
-    { value: 'thisYear', label: t`This year` },
-    { value: 'lastYear', label: t`Last year` },
-    { value: 'custom', label: t`Choose dates` },
+    createPresetOption('yesterday', t`Yesterday`),
+    createPresetOption('lastMonth', t`Last month`),
+    createPresetOption('thisYear', t`This year`),
+    createPresetOption('lastYear', t`Last year`),
+    { value: 'custom', label: t`Choose dates`, description: t`Pick the first and the last day` },
   ];
+
+  function createPresetOption(value: ReportPreset, label: string): Option<ReportPreset> {
+    const { startDate, endDate } = getPresetRange(value, today);
+    return { value, label, description: formatDateRange(startDate, endDate) };
+  }
 
   function selectRange(pickedRange: DateRange) {
     if (isWithinReportLimit(pickedRange)) {

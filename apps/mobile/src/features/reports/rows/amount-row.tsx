@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
@@ -27,11 +28,12 @@ export const AmountRow = memo(function AmountRow({
   selected,
   onOpenReceipt,
 }: AmountRowProps) {
+  const { t } = useLingui();
   const styles = useStyles();
   const { formatAmount } = useFormat();
   return (
     <Pressable
-      accessibilityState={{ selected }}
+      accessibilityHint={selected ? t`Shown beside the list` : undefined}
       onPress={() => onOpenReceipt(receiptId)}
       style={[styles.row, selected && styles.selected]}
     >

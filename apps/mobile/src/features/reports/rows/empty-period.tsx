@@ -5,10 +5,6 @@ import { EmptyState } from '../../../ui/empty-state';
 export function EmptyPeriod({ title }: { title: string }) {
   const { t } = useLingui();
   return (
-    <EmptyState
-      icon={CalendarSearch}
-      title={title}
-      message={t`Go back to Reports to choose other dates.`}
-    />
+    <EmptyState icon={CalendarSearch} title={title} message={t`Go back to choose other dates.`} />
   );
 }

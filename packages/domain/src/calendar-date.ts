@@ -2,6 +2,7 @@
 export type CalendarDate = string;
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
 

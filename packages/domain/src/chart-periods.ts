@@ -1,10 +1,9 @@
-import { addDays, countDaysBetween, type CalendarDate } from './calendar-date.ts';
-import { getMonthStart, type DateRange } from './date-range.ts';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, type CalendarDate } from './calendar-date.ts';
+import { getMonthStart, getWeekStart, type DateRange } from './date-range.ts';
 
 export const CHART_INTERVALS = ['day', 'week', 'month'] as const;
 export type ChartInterval = (typeof CHART_INTERVALS)[number];
 
-const DAYS_PER_WEEK = 7;
 const MAX_DAILY_CHART_DAYS = 31;
 const MAX_WEEKLY_CHART_DAYS = 26 * DAYS_PER_WEEK;
 
@@ -44,11 +43,8 @@ function getNextPeriodStart(
   switch (interval) {
     case 'day':
       return addDays(date, 1);
-    case 'week': {
-      const dayIndex =
-        (new Date(date).getUTCDay() - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-      return addDays(date, DAYS_PER_WEEK - dayIndex);
-    }
+    case 'week':
+      return addDays(getWeekStart(date, firstDayOfWeek), DAYS_PER_WEEK);
     case 'month':
       return getMonthStart(date, 1);
   }

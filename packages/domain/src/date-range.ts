@@ -1,6 +1,13 @@
-import { addDays, addDaysToTime, getCalendarDate, type CalendarDate } from './calendar-date.ts';
+import {
+  addDays,
+  addDaysToTime,
+  DAYS_PER_WEEK,
+  getCalendarDate,
+  type CalendarDate,
+} from './calendar-date.ts';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
+const MAX_WEEKS_PER_MONTH = 6;
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -15,6 +22,22 @@ export function isSingleDay({ startDate, endDate }: DateRange): boolean {
 export function isWholeMonth({ startDate, endDate }: DateRange): boolean {
   return (
     startDate === getMonthStart(startDate) && addDays(endDate, 1) === getMonthStart(startDate, 1)
+  );
+}
+
+/** `firstDayOfWeek` is 1 for Monday, and 0 or 7 for Sunday. */
+export function getWeekStart(date: CalendarDate, firstDayOfWeek: number): CalendarDate {
+  const dayIndex = (new Date(date).getUTCDay() - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -dayIndex);
+}
+
+/** Returns the dates of six whole weeks, the first of which contains `monthStart`. */
+export function listMonthWeeks(monthStart: CalendarDate, firstDayOfWeek: number): CalendarDate[][] {
+  const firstDate = getWeekStart(monthStart, firstDayOfWeek);
+  return Array.from({ length: MAX_WEEKS_PER_MONTH }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
+      addDays(firstDate, weekIndex * DAYS_PER_WEEK + dayIndex),
+    ),
   );
 }
 

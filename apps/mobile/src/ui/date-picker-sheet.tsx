@@ -1,38 +1,13 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
 
-import { formatLocalDate, parseLocalDate } from './local-date';
+import { Calendar, type CalendarOptions } from './calendar';
 import { Sheet, type SheetVisibilityProps } from './sheet';
-import { useCalendarProps, type CalendarOptions } from './use-calendar-props';
 
-interface DateCalendarProps extends CalendarOptions {
-  /** `YYYY-MM-DD`. */
-  value: string | undefined;
-  onChange: (isoDate: string) => void;
+interface DatePickerSheetProps extends SheetVisibilityProps, CalendarOptions {
+  title: string;
+  value: CalendarDate;
+  onChange: (date: CalendarDate) => void;
 }
-
-function DateCalendar({ value, onChange, ...calendarOptions }: DateCalendarProps) {
-  const calendarProps = useCalendarProps(calendarOptions);
-  const selectedDate = useMemo(() => parseLocalDate(value), [value]);
-
-  // The picker keeps calling its first `onChange`, and resets its month when given another.
-  const onChangeRef = useRef(onChange);
-  useEffect(() => {
-    onChangeRef.current = onChange;
-  }, [onChange]);
-  const handleChange = useCallback(({ date }: { date: DateType }) => {
-    const isoDate = formatLocalDate(date);
-    if (isoDate !== undefined) {
-      onChangeRef.current(isoDate);
-    }
-  }, []);
-
-  return (
-    <DateTimePicker {...calendarProps} mode="single" date={selectedDate} onChange={handleChange} />
-  );
-}
-
-type DatePickerSheetProps = SheetVisibilityProps & DateCalendarProps & { title: string };
 
 /** Choosing a day calls `onChange` and then `onClose`. */
 export function DatePickerSheet({
@@ -40,15 +15,17 @@ export function DatePickerSheet({
   title,
   onClose,
   onDismissed,
+  value,
   onChange,
-  ...calendarProps
+  ...calendarOptions
 }: DatePickerSheetProps) {
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onDismissed={onDismissed}>
-      <DateCalendar
-        {...calendarProps}
-        onChange={(isoDate) => {
-          onChange(isoDate);
+      <Calendar
+        {...calendarOptions}
+        selection={{ startDate: value, endDate: value }}
+        onDatePress={(date) => {
+          onChange(date);
           onClose();
         }}
       />

@@ -1,17 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
+import type { DateRange } from '@shoe-repair/domain/date-range';
 import { useState } from 'react';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 
 import { Button } from './button';
-import { formatLocalDate, parseLocalDate } from './local-date';
+import { Calendar, type CalendarOptions } from './calendar';
 import { Sheet, type SheetVisibilityProps } from './sheet';
-import { useCalendarProps, type CalendarOptions } from './use-calendar-props';
-
-/** Both dates are `YYYY-MM-DD` and inclusive. */
-interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 interface RangeCalendarProps extends CalendarOptions {
   value: DateRange;
@@ -20,33 +14,28 @@ interface RangeCalendarProps extends CalendarOptions {
 
 function RangeCalendar({ value, onChange, ...calendarOptions }: RangeCalendarProps) {
   const { t } = useLingui();
-  const calendarProps = useCalendarProps(calendarOptions);
-  const [selection, setSelection] = useState<Record<keyof DateRange, DateType>>({
-    startDate: parseLocalDate(value.startDate),
-    endDate: parseLocalDate(value.endDate),
-  });
-  const startDate = formatLocalDate(selection.startDate);
+  const [selection, setSelection] = useState(value);
+  const [firstPressedDate, setFirstPressedDate] = useState<CalendarDate | null>(null);
 
-  function applySelection() {
-    if (startDate !== undefined) {
-      onChange({ startDate, endDate: formatLocalDate(selection.endDate) ?? startDate });
-    }
+  function selectDate(date: CalendarDate) {
+    const otherDate = firstPressedDate ?? date;
+    setSelection(
+      date < otherDate
+        ? { startDate: date, endDate: otherDate }
+        : { startDate: otherDate, endDate: date },
+    );
+    setFirstPressedDate(firstPressedDate === null ? date : null);
   }
 
   return (
     <>
-      <DateTimePicker
-        {...calendarProps}
-        {...selection}
-        mode="range"
-        allowRangeReset
-        onChange={setSelection}
+      <Calendar
+        {...calendarOptions}
+        hasYearButtons
+        selection={selection}
+        onDatePress={selectDate}
       />
-      <Button
-        label={t`Use these dates`}
-        disabled={startDate === undefined}
-        onPress={applySelection}
-      />
+      <Button label={t`Use these dates`} onPress={() => onChange(selection)} />
     </>
   );
 }

@@ -10,3 +10,5 @@ export const READABLE_WIDTH = 640;
 export const FLOATING_SHADOW = '0 6px 18px rgba(0, 0, 0, 0.16)';
 export const DISABLED_OPACITY = 0.4;
 export const MAX_FONT_SCALE = 2;
+/** For text that cannot reflow: a header bar, or a cell of a fixed grid. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;

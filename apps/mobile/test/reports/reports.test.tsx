@@ -45,6 +45,12 @@ function renderReport(report = REPORT, url = '/reports') {
   return renderApp({ url, api, account });
 }
 
+async function advanceCalendarYears(user, yearCount) {
+  for (let index = 0; index < yearCount; index++) {
+    await user.press(screen.getByRole('button', { name: 'Next year' }));
+  }
+}
+
 async function renderCalendar() {
   const app = await renderReport();
   await app.user.press(await screen.findByRole('button', { name: 'Other dates' }));
@@ -113,8 +119,8 @@ test('requests the range of a preset from the menu', async () => {
 test('reports the dates picked in the calendar', async () => {
   const { user } = await renderCalendar();
 
-  await user.press(await screen.findByRole('button', { name: '12' }));
-  await user.press(screen.getByRole('button', { name: '15' }));
+  await user.press(await screen.findByRole('button', { name: 'Tuesday, January 12' }));
+  await user.press(screen.getByRole('button', { name: 'Friday, January 15' }));
   await user.press(screen.getByRole('button', { name: 'Use these dates' }));
 
   expect(await screen.findByText('Collected · Jan 12 – Jan 15')).toBeOnTheScreen();
@@ -122,11 +128,9 @@ test('reports the dates picked in the calendar', async () => {
 
 test('refuses a picked range of more than ten years', async () => {
   const { user } = await renderCalendar();
-  await user.press(await screen.findByRole('button', { name: '12' }));
-  await user.press(screen.getByText('2027'));
-  await user.press(screen.getByTestId('btn-next'));
-  await user.press(screen.getByText('2038'));
-  await user.press(screen.getByRole('button', { name: '15' }));
+  await user.press(await screen.findByRole('button', { name: 'Tuesday, January 12' }));
+  await advanceCalendarYears(user, 11);
+  await user.press(screen.getByRole('button', { name: 'Friday, January 15' }));
 
   await user.press(screen.getByRole('button', { name: 'Use these dates' }));
 

@@ -1,8 +1,6 @@
 import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import { ActionSheet } from '../../src/ui/action-sheet';
-import { DatePickerSheet } from '../../src/ui/date-picker-sheet';
-import { DateRangePickerSheet } from '../../src/ui/date-range-picker-sheet';
 import { SelectField } from '../../src/ui/select-field';
 import { Sheet } from '../../src/ui/sheet';
 import { Text } from '../../src/ui/text';
@@ -75,59 +73,4 @@ test('the option search ignores case and accents', async () => {
   await user.press(await screen.findByRole('radio', { name: 'Türkiye' }));
 
   expect(onChange).toHaveBeenCalledWith('TR');
-});
-
-test.each(['en', 'ar'])('the date picker returns an ISO date in language %s', async (language) => {
-  const onChange = jest.fn();
-  const { user } = await renderComponent(
-    <DatePickerSheet {...OPEN_SHEET} firstDayOfWeek={1} value="2027-01-12" onChange={onChange} />,
-    { language },
-  );
-
-  await user.press(screen.getByRole('button', { name: '31' }));
-
-  expect(onChange).toHaveBeenCalledWith('2027-01-31');
-});
-
-test('the date picker disables the days before minDate', async () => {
-  await renderComponent(
-    <DatePickerSheet
-      {...OPEN_SHEET}
-      firstDayOfWeek={1}
-      value="2027-01-12"
-      minDate="2027-01-09"
-      onChange={jest.fn()}
-    />,
-  );
-
-  expect(screen.getByRole('button', { name: '8' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: '9' })).toBeEnabled();
-});
-
-async function renderRangePicker() {
-  const onChange = jest.fn();
-  const value = { startDate: '2027-01-03', endDate: '2027-01-09' };
-  const { user } = await renderComponent(
-    <DateRangePickerSheet {...OPEN_SHEET} firstDayOfWeek={1} value={value} onChange={onChange} />,
-  );
-  return { user, onChange };
-}
-
-test('the range picker returns the two pressed days in order', async () => {
-  const { user, onChange } = await renderRangePicker();
-
-  await user.press(screen.getByRole('button', { name: '20' }));
-  await user.press(screen.getByRole('button', { name: '14' }));
-  await user.press(screen.getByRole('button', { name: 'Use these dates' }));
-
-  expect(onChange).toHaveBeenCalledWith({ startDate: '2027-01-14', endDate: '2027-01-20' });
-});
-
-test('the range picker returns one pressed day as a one-day range', async () => {
-  const { user, onChange } = await renderRangePicker();
-
-  await user.press(screen.getByRole('button', { name: '20' }));
-  await user.press(screen.getByRole('button', { name: 'Use these dates' }));
-
-  expect(onChange).toHaveBeenCalledWith({ startDate: '2027-01-20', endDate: '2027-01-20' });
 });

@@ -75,6 +75,7 @@ export function DatesField() {
         visible={visiblePicker === 'order'}
         title={t`Order date`}
         value={order.value}
+        today={today}
         firstDayOfWeek={format.firstDayOfWeek}
         onChange={order.onChange}
         onClose={() => setVisiblePicker(null)}
@@ -84,6 +85,7 @@ export function DatesField() {
         title={t`Pickup date`}
         value={pickup.value}
         minDate={order.value}
+        today={today}
         firstDayOfWeek={format.firstDayOfWeek}
         onChange={pickup.onChange}
         onClose={() => setVisiblePicker(null)}

@@ -1,11 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { countDaysBetween, type CalendarDate } from '@shoe-repair/domain/calendar-date';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  type CalendarDate,
+} from '@shoe-repair/domain/calendar-date';
 import { useFormat } from '../../i18n/use-format';
 import { useToday } from '../../i18n/use-today';
 import { Badge } from '../../ui/badge';
-
-const DAYS_PER_WEEK = 7;
 
 export function DueBadge({ pickupDate }: { pickupDate: CalendarDate }) {
   const { t } = useLingui();

@@ -92,6 +92,7 @@ export function RangeSelector({ selection, range, onChange }: RangeSelectorProps
         visible={isCalendarVisible}
         title={t`Choose dates`}
         value={range}
+        today={today}
         firstDayOfWeek={firstDayOfWeek}
         onChange={selectRange}
         onClose={() => setIsCalendarVisible(false)}

@@ -1,0 +1,71 @@
+import { formatCalendarDate, type CalendarDate } from '@shoe-repair/domain/calendar-date';
+import type { DateRange } from '@shoe-repair/domain/date-range';
+import { View } from 'react-native';
+
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { COMPACT_MAX_FONT_SCALE, DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS } from './tokens';
+import { useInterfaceLanguage } from './use-interface-language';
+
+const LABEL_FORMAT = { weekday: 'long', day: 'numeric', month: 'long' } as const;
+
+interface CalendarDayProps {
+  date: CalendarDate;
+  selection: DateRange;
+  isToday: boolean;
+  /** Renders an empty cell. */
+  isOutsideMonth: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function CalendarDay({
+  date,
+  selection: { startDate, endDate },
+  isToday,
+  isOutsideMonth,
+  disabled,
+  onPress,
+}: CalendarDayProps) {
+  const styles = useStyles();
+  const language = useInterfaceLanguage();
+  const isSelected = startDate <= date && date <= endDate;
+  const isEndpoint = date === startDate || date === endDate;
+
+  if (isOutsideMonth) {
+    return <View style={styles.cell} />;
+  }
+  return (
+    <Pressable
+      aria-label={formatCalendarDate(date, language, LABEL_FORMAT)}
+      accessibilityState={{ selected: isSelected }}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        isToday && !isSelected && styles.today,
+        isSelected && styles.selected,
+        isEndpoint && styles.endpoint,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Text
+        weight={isEndpoint || isToday ? 'semibold' : 'regular'}
+        color={isEndpoint ? 'onPrimary' : 'text'}
+        align="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {new Date(date).getUTCDate()}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  today: { borderRadius: RADIUS.chip, backgroundColor: colors.fill },
+  selected: { backgroundColor: colors.accentSubtle },
+  endpoint: { borderRadius: RADIUS.chip, backgroundColor: colors.primary },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

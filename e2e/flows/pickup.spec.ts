@@ -74,6 +74,25 @@ test('searches, takes the balance and hands over in 3 taps', async ({
   expect(await getTapCount()).toBe(3);
 });
 
+test('searches, takes the balance and hands over an open receipt in 3 taps', async ({
+  page,
+  server,
+  openApp,
+  getTapCount,
+}) => {
+  const owner = await createOwner(server);
+  await createReceipt(owner, { total: 10_000, paidAmount: 3_000 });
+  await openApp(owner);
+
+  await page.getByRole('searchbox').click();
+  await page.keyboard.type('0147');
+  await pressButton(page, 'Hand over: receipt 1');
+  await pressButton(page, 'Take €70.00 and hand over');
+
+  await expect(page.getByRole('button', { name: /Elif Demir.*Handed over Paid/ })).toBeVisible();
+  expect(await getTapCount()).toBe(3);
+});
+
 test('100 in cash on a balance of 70 shows change of 30 and records 70', async ({
   page,
   server,

@@ -1,8 +1,9 @@
+import { ITEM_STATUSES } from '@shoe-repair/domain/item-status';
 import { PAYMENT_METHODS } from '@shoe-repair/domain/payment';
 import { z } from 'zod';
 import { amountSchema, idSchema, timestampSchema } from './field-schemas.ts';
 
-export const messageKindSchema = z.enum(['receipt', 'ready']);
+export const messageKindSchema = z.enum(['receipt', 'ready', 'reminder']);
 export const messageChannelSchema = z.enum(['shareSheet', 'whatsApp', 'sms']);
 
 export const EDITABLE_FIELDS = ['orderDate', 'pickupDate', 'notes', 'items'] as const;
@@ -22,6 +23,13 @@ const receiptChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('reopened') }),
   z.object({ type: z.literal('handedOver') }),
   z.object({ type: z.literal('cancelled') }),
+  z.object({
+    type: z.literal('itemStatusChanged'),
+    status: z.enum(ITEM_STATUSES),
+    /** One-based positions on the receipt at the time of the change. */
+    itemNumbers: z.array(z.int()),
+  }),
+  z.object({ type: z.literal('rackLocationChanged') }),
   z.object({ type: z.literal('paymentAdded'), ...paymentFields }),
   z.object({ type: z.literal('refundAdded'), ...paymentFields }),
   z.object({ type: z.literal('paymentVoided'), ...paymentFields }),

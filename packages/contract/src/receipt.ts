@@ -1,9 +1,10 @@
+import { ITEM_STATUSES } from '@shoe-repair/domain/item-status';
 import { PAYMENT_KINDS, PAYMENT_METHODS } from '@shoe-repair/domain/payment';
 import { RECEIPT_STATUSES } from '@shoe-repair/domain/receipt-status';
 import { z } from 'zod';
 import { customerContactSchema } from './customers.ts';
 import { amountSchema, calendarDateSchema, idSchema, timestampSchema } from './field-schemas.ts';
-import { receiptEventSchema } from './receipt-event.ts';
+import { messageChannelSchema, receiptEventSchema } from './receipt-event.ts';
 
 const photoSchema = z.object({
   id: idSchema,
@@ -21,6 +22,7 @@ export type ItemService = z.output<typeof itemServiceSchema>;
 
 export const itemSchema = z.object({
   id: idSchema,
+  status: z.enum(ITEM_STATUSES),
   description: z.string().nullable(),
   services: z.array(itemServiceSchema),
   price: amountSchema,
@@ -43,7 +45,7 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.output<typeof paymentSchema>;
 
-/** A list row: the receipt without its payments and history. */
+/** A list row: the receipt without its payments, history and rework links. */
 export const receiptSummarySchema = z.object({
   id: idSchema,
   number: z.int(),
@@ -60,13 +62,22 @@ export const receiptSummarySchema = z.object({
   createdBy: idSchema,
   readyAt: timestampSchema.nullable(),
   handedOverAt: timestampSchema.nullable(),
+  /** Where the ready items are stored. It is cleared once no item awaits pickup. */
+  rackLocation: z.string().nullable(),
+  lastMessage: z.object({ openedAt: timestampSchema, channel: messageChannelSchema }).nullable(),
 });
 export type ReceiptSummary = z.output<typeof receiptSummarySchema>;
+
+export const receiptLinkSchema = receiptSummarySchema.pick({ id: true, number: true });
 
 export const receiptSchema = receiptSummarySchema.extend({
   /** Oldest first. */
   payments: z.array(paymentSchema),
   /** Newest first. */
   events: z.array(receiptEventSchema),
+  /** The receipt that this one is a rework of. */
+  originalReceipt: receiptLinkSchema.nullable(),
+  /** The receipts whose `originalReceipt` is this one, oldest first. */
+  reworkReceipts: z.array(receiptLinkSchema),
 });
 export type Receipt = z.output<typeof receiptSchema>;

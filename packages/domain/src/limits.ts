@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PHONE_TEXT_LENGTH = 40;
 export const MAX_DESCRIPTION_LENGTH = 200;
+export const MAX_RACK_LOCATION_LENGTH = 12;
 export const MAX_NOTES_LENGTH = 2_000;
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 

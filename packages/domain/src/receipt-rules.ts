@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendar-date.ts';
-import type { ReceiptStatus } from './receipt-status.ts';
+import type { ItemStatus } from './item-status.ts';
+import { calculateItemPrice, type PricedItem } from './receipt-totals.ts';
 
 export function isPickupDateValid(dates: {
   orderDate: CalendarDate;
@@ -16,10 +17,13 @@ export function isItemIdentified(item: {
   return item.services.length > 0 || Boolean(item.description);
 }
 
-/** After handover the price can only be lowered. */
-export function canChangeTotal(
-  receipt: { status: ReceiptStatus; total: number },
-  newTotal: number,
+/** After its handover, the price of an item can only be lowered. */
+export function canChangeItemPrices(
+  storedItems: readonly { id: string; status: ItemStatus; price: number }[],
+  editedItems: readonly (PricedItem & { id: string })[],
 ): boolean {
-  return receipt.status !== 'handedOver' || newTotal <= receipt.total;
+  return editedItems.every((item) => {
+    const storedItem = storedItems.find(({ id }) => id === item.id);
+    return storedItem?.status !== 'handedOver' || calculateItemPrice(item) <= storedItem.price;
+  });
 }

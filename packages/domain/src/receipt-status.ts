@@ -27,3 +27,7 @@ export function canAcceptPayment(status: ReceiptStatus): boolean {
 export function canEditReceipt(status: ReceiptStatus): boolean {
   return status !== 'cancelled';
 }
+
+export function canReworkReceipt(status: ReceiptStatus): boolean {
+  return !isActiveStatus(status);
+}

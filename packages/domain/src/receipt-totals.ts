@@ -1,7 +1,7 @@
 import { sumAmounts } from './money.ts';
 import type { ReceiptStatus } from './receipt-status.ts';
 
-interface PricedItem {
+export interface PricedItem {
   services: readonly { price: number }[];
   /** Overrides the sum of the service prices. */
   price?: number | null;

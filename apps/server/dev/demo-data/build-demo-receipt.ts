@@ -20,6 +20,8 @@ export interface DemoService {
   listPrice: number;
 }
 
+export type DemoReceipt = ReturnType<typeof buildDemoReceipt>;
+
 export function buildDemoReceipt(
   random: Random,
   services: DemoService[],
@@ -37,6 +39,22 @@ export function buildDemoReceipt(
     notes: random.getBoolean(0.4) ? random.pickElement(items).article.notes : null,
     items,
     payment: buildDemoPayment(random, deposit),
+  };
+}
+
+/** The first item of `original` again, free of charge. */
+export function buildDemoRework(original: DemoReceipt, orderDate: CalendarDate) {
+  return {
+    id: randomUUID(),
+    originalReceipt: { id: original.id },
+    customer: original.customer,
+    orderDate,
+    pickupDate: addDays(orderDate, 3),
+    notes: 'Redo under guarantee.',
+    items: original.items
+      .slice(0, 1)
+      .map((item) => ({ ...item, id: randomUUID(), price: 0, photoIds: [randomUUID()] })),
+    payment: null,
   };
 }
 

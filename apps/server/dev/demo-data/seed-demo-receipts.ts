@@ -16,11 +16,19 @@ import { handOverReceipt } from '../../src/features/receipts/hand-over-receipt.t
 import type { MemberContext } from '../../src/http/context.ts';
 import { parseInput } from '../../src/http/parse-input.ts';
 import { createRandom, type Random } from '../create-random.ts';
-import { buildDemoPayment, buildDemoReceipt, type DemoService } from './build-demo-receipt.ts';
+import {
+  buildDemoPayment,
+  buildDemoReceipt,
+  buildDemoRework,
+  type DemoReceipt,
+  type DemoService,
+} from './build-demo-receipt.ts';
 import { storeDemoPhoto } from './demo-photos.ts';
+import { seedDemoPickups } from './seed-demo-pickups.ts';
 
 /** The latest days get more receipts than the rest, which keeps the first start quick. */
 const RECENT_DAY_COUNT = 12;
+const REWORK_AGE_IN_DAYS = 1;
 
 interface SeedOptions extends Omit<MemberContext, 'member'> {
   members: Member[];
@@ -44,27 +52,53 @@ export async function seedDemoReceipts(options: SeedOptions): Promise<void> {
     .orderBy('sequence')
     .execute();
   const seed = { ...options, random, services, today };
+  const inputs: DemoReceipt[] = [];
 
   for (let ageInDays = options.historyDayCount; ageInDays >= 0; ageInDays--) {
+    const orderDate = addDays(today, -ageInDays);
     const receiptCount =
       ageInDays < RECENT_DAY_COUNT ? random.getInteger(3, 6) : random.getInteger(1, 2);
     for (let index = 0; index < receiptCount; index++) {
-      const receipt = await createDemoReceipt(seed, addDays(today, -ageInDays), 9 + index);
-      await advanceStatus(seed, receipt);
+      const input = buildDemoReceipt(random, services, orderDate, pickItemCount(seed));
+      inputs.push(input);
+      await advanceStatus(seed, await createDemoReceipt(seed, input, 9 + index));
     }
+    if (ageInDays === REWORK_AGE_IN_DAYS) {
+      await createDemoRework(seed, inputs, orderDate);
+    }
+  }
+  await seedDemoPickups(createPastContext(seed, today, 17));
+}
+
+function pickItemCount({ random, business }: SeedContext): number {
+  return business.plan === 'premium' && random.getBoolean(0.15) ? random.getInteger(2, 3) : 1;
+}
+
+/** Reworks the last receipt that was handed over before `orderDate`, if there is one. */
+async function createDemoRework(
+  seed: SeedContext,
+  inputs: DemoReceipt[],
+  orderDate: CalendarDate,
+): Promise<void> {
+  const originalReceipt = await seed.transaction
+    .selectFrom('receipts')
+    .select('id')
+    .where('handedOverAt', '<', new Date(orderDate).toISOString())
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const originalInput = inputs.find(({ id }) => id === originalReceipt?.id);
+  if (originalInput) {
+    await createDemoReceipt(seed, buildDemoRework(originalInput, orderDate), 16);
   }
 }
 
 async function createDemoReceipt(
   seed: SeedContext,
-  orderDate: CalendarDate,
+  input: DemoReceipt,
   hour: number,
 ): Promise<Receipt> {
-  const { random, business } = seed;
-  const itemCount =
-    business.plan === 'premium' && random.getBoolean(0.15) ? random.getInteger(2, 3) : 1;
-  const input = buildDemoReceipt(random, seed.services, orderDate, itemCount);
-  const context = createPastContext(seed, orderDate, hour);
+  const context = createPastContext(seed, input.orderDate, hour);
   const receipt = await createReceipt(context, parseInput(createReceiptEndpoint, input));
   for (const { article, photoIds } of input.items) {
     for (const [photoIndex, photoId] of photoIds.entries()) {

@@ -3,11 +3,11 @@ import { idSchema } from '@shoe-repair/contract/field-schemas';
 import type { Page } from '@shoe-repair/contract/pagination';
 import { z } from 'zod';
 
-/** A time as `toISOString` formats it, and an id. PostgreSQL has no year 0000. */
-export const timeSortKeySchema = z.tuple([
-  z.iso.datetime({ precision: 3 }).refine((time) => !time.startsWith('0000')),
-  idSchema,
-]);
+/** A time as `toISOString` formats it. PostgreSQL has no year 0000. */
+export const cursorTimeSchema = z.iso
+  .datetime({ precision: 3 })
+  .refine((time) => !time.startsWith('0000'));
+export const timeSortKeySchema = z.tuple([cursorTimeSchema, idSchema]);
 
 /** `rows` is the result of a query for `limit + 1` rows; the extra row signals a next page. */
 export function createPage<Row>(

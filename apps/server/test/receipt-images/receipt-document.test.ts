@@ -4,6 +4,7 @@ import { readDocumentLines } from '../support/read-document-lines.ts';
 import { BUSINESS_INPUT } from '../support/users.ts';
 
 const ITEM = {
+  status: 'open',
   description: null,
   services: [
     { name: 'Half-sole', price: 6_000 },
@@ -120,4 +121,14 @@ test.each([
   );
 
   expect(lines).toContain(expectedLine);
+});
+
+test('prints the status of each item if they differ', async () => {
+  const items = ['handedOver', 'ready', 'open'].map((status) => ({ ...ITEM, status }));
+
+  const lines = await readReceiptLines({ items });
+
+  expect(lines.join(' ')).toMatch(
+    /1042-1 Picked up .*1042-2 Ready for pickup .*1042-3 In the workshop/,
+  );
 });

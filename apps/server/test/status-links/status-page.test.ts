@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { updateBusinessEndpoint } from '@shoe-repair/contract/businesses';
 import { describe, expect, test } from 'vitest';
+import { changeItemStatus, createThreeItemReceipt } from '../support/pickup.ts';
 import {
   buildItemInput,
   cancelReceipt,
@@ -44,6 +45,16 @@ test('shows the business contact, number, status, pickup date and balance withou
   expect(html).toContain('<h1>In the workshop</h1>');
   expect(html).toContain('Pickup Tue, 12 Jan');
   expect(html).toContain('€70.00');
+});
+
+test('counts the ready items of a partly ready receipt', async () => {
+  const owner = await createOwner(server, { plan: 'premium' });
+  const receipt = await createThreeItemReceipt(owner);
+  await changeItemStatus(owner, receipt, [0, 1], 'ready');
+
+  const html = await getStatusHtml(await getStatusToken(owner, receipt.id));
+
+  expect(html).toContain('2 of 3 items are ready for pickup.');
 });
 
 test('follows the status of the receipt', async () => {

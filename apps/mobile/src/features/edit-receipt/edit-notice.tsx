@@ -1,26 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Receipt } from '@shoe-repair/contract/receipt';
-import { canChangeTotal } from '@shoe-repair/domain/receipt-rules';
 import { canEditReceipt } from '@shoe-repair/domain/receipt-status';
 import { Banner } from '../../ui/banner';
 
 interface EditNoticeProps {
   receipt: Receipt;
-  /** The total of the form. */
-  total: number;
+  /** `false` if the form raises the price of a handed-over item. */
+  arePricesAllowed: boolean;
   /** Whether the last save was stale, and the form now also holds the other changes. */
   isMerged?: boolean;
 }
 
 /** Explains why an edit cannot be saved or was not saved. */
-export function EditNotice({ receipt, total, isMerged }: EditNoticeProps) {
+export function EditNotice({ receipt, arePricesAllowed, isMerged }: EditNoticeProps) {
   const { t } = useLingui();
   if (!canEditReceipt(receipt.status)) {
     return (
       <Banner tone="danger" message={t`This receipt was cancelled, so it cannot be changed.`} />
     );
   }
-  if (!canChangeTotal(receipt, total)) {
+  if (!arePricesAllowed) {
     return <Banner tone="danger" message={t`After handover, the price can only be lowered.`} />;
   }
   if (isMerged) {

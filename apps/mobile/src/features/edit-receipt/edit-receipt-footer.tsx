@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Receipt } from '@shoe-repair/contract/receipt';
-import { canChangeTotal } from '@shoe-repair/domain/receipt-rules';
 import { canEditReceipt } from '@shoe-repair/domain/receipt-status';
 import { calculateRefundDue } from '@shoe-repair/domain/receipt-totals';
 import { useRouter } from 'expo-router';
@@ -15,6 +14,7 @@ import { useFormTotal } from '../receipt-form/use-form-total';
 import { useReceiptFormContext } from '../receipt-form/use-receipt-form';
 import { EditNotice } from './edit-notice';
 import { RefundSheet } from './refund-sheet';
+import { useArePricesAllowed } from './use-are-prices-allowed';
 import { useEditReceipt, type Refund } from './use-edit-receipt';
 
 interface EditReceiptFooterProps {
@@ -31,6 +31,7 @@ export function EditReceiptFooter({ receipt, onConflict }: EditReceiptFooterProp
   const editReceipt = useEditReceipt(receipt);
   const [inputAwaitingRefund, setInputAwaitingRefund] = useState<ReceiptFormOutput | null>(null);
   const total = useFormTotal();
+  const arePricesAllowed = useArePricesAllowed(receipt.items);
   const refundDue = calculateRefundDue(receipt.paidAmount, total);
 
   function handleResult(result: { receipt: Receipt; isConflict: boolean }) {
@@ -50,13 +51,17 @@ export function EditReceiptFooter({ receipt, onConflict }: EditReceiptFooterProp
   return (
     <>
       <Footer>
-        <EditNotice receipt={receipt} total={total} isMerged={editReceipt.data?.isConflict} />
+        <EditNotice
+          receipt={receipt}
+          arePricesAllowed={arePricesAllowed}
+          isMerged={editReceipt.data?.isConflict}
+        />
         <FooterAmountRow label={t`Total`} amount={total} />
         {refundDue > 0 && <FooterAmountRow label={t`Refund due`} amount={refundDue} />}
         <SaveButton
           label={t`Save changes`}
           pending={editReceipt.isPending}
-          disabled={!canEditReceipt(receipt.status) || !canChangeTotal(receipt, total)}
+          disabled={!canEditReceipt(receipt.status) || !arePricesAllowed}
           onPress={handleSubmit((input) =>
             refundDue > 0 ? setInputAwaitingRefund(input) : saveEdit(input),
           )}

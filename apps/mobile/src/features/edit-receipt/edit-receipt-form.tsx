@@ -19,9 +19,14 @@ export function EditReceiptForm({ initialReceipt }: { initialReceipt: Receipt })
   const [initialValues] = useState(() => convertToValues(initialReceipt));
   const form = useReceiptForm(initialValues);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
-  const canChangeItems = isActiveStatus(baseReceipt.status);
-  const minItemCount = canChangeItems ? 1 : baseReceipt.items.length;
+  const canAddItems = isActiveStatus(baseReceipt.status);
   const savedPhotos = baseReceipt.items.flatMap((item) => item.photos);
+
+  function canRemoveItem(itemIndex: number): boolean {
+    const itemId = form.getValues(`items.${itemIndex}.id`);
+    const storedItem = baseReceipt.items.find(({ id }) => id === itemId);
+    return fields.length > 1 && storedItem?.status !== 'handedOver';
+  }
 
   function rebaseForm(latestReceipt: Receipt) {
     const values = mergeFormValues(
@@ -43,10 +48,10 @@ export function EditReceiptForm({ initialReceipt }: { initialReceipt: Receipt })
             itemIndex={itemIndex}
             hasHeading={fields.length > 1}
             savedPhotos={savedPhotos}
-            onRemove={fields.length > minItemCount ? remove : undefined}
+            onRemove={canRemoveItem(itemIndex) ? remove : undefined}
           />
         ))}
-        {canChangeItems && <AddItemButton itemCount={fields.length} onAdd={append} />}
+        {canAddItems && <AddItemButton itemCount={fields.length} onAdd={append} />}
         <NotesField />
       </FormScrollView>
       <EditReceiptFooter receipt={baseReceipt} onConflict={rebaseForm} />

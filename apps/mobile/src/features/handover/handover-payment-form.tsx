@@ -11,10 +11,16 @@ import type { Handover } from './use-hand-over-receipt';
 interface HandoverPaymentFormProps {
   balance: number;
   pending: boolean;
+  disabled: boolean;
   onSubmit: (handover: Handover) => void;
 }
 
-export function HandoverPaymentForm({ balance, pending, onSubmit }: HandoverPaymentFormProps) {
+export function HandoverPaymentForm({
+  balance,
+  pending,
+  disabled,
+  onSubmit,
+}: HandoverPaymentFormProps) {
   const { t } = useLingui();
   const format = useFormat();
   const { form, tender } = useTenderForm(balance);
@@ -34,6 +40,7 @@ export function HandoverPaymentForm({ balance, pending, onSubmit }: HandoverPaym
       <UnpaidConfirmation
         handover={unconfirmedHandover}
         pending={pending}
+        disabled={disabled}
         onConfirm={() => onSubmit(unconfirmedHandover)}
         onBack={() => setUnconfirmedHandover(null)}
       />
@@ -48,12 +55,13 @@ export function HandoverPaymentForm({ balance, pending, onSubmit }: HandoverPaym
       <SaveButton
         label={amount ? t`Take ${amount} and hand over` : t`Take payment and hand over`}
         pending={pending}
+        disabled={disabled}
         onPress={form.handleSubmit(submitTender)}
       />
       <SaveButton
         label={t`Hand over unpaid`}
         variant="secondary"
-        disabled={pending}
+        disabled={disabled || pending}
         onPress={() => setUnconfirmedHandover({ tender: null, unpaidBalance: balance })}
       />
     </>

@@ -9,6 +9,7 @@ import type { Handover } from './use-hand-over-receipt';
 interface UnpaidConfirmationProps {
   handover: Handover;
   pending: boolean;
+  disabled: boolean;
   onConfirm: () => void;
   onBack: () => void;
 }
@@ -16,6 +17,7 @@ interface UnpaidConfirmationProps {
 export function UnpaidConfirmation({
   handover,
   pending,
+  disabled,
   onConfirm,
   onBack,
 }: UnpaidConfirmationProps) {
@@ -35,7 +37,12 @@ export function UnpaidConfirmation({
             : t`It stays owed on this receipt, and you can add the payment later.`
         }
       />
-      <SaveButton label={t`Yes, hand over`} pending={pending} onPress={onConfirm} />
+      <SaveButton
+        label={t`Yes, hand over`}
+        pending={pending}
+        disabled={disabled}
+        onPress={onConfirm}
+      />
       <Button label={t`Back to payment`} variant="secondary" disabled={pending} onPress={onBack} />
     </>
   );

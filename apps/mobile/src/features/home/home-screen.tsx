@@ -9,6 +9,7 @@ import { SplitLayout } from '../../ui/split-layout';
 import { UnsavedReceiptBanner } from '../quick-receipt/unsaved-receipt-banner';
 import { ReceiptDetailPane } from '../receipt-detail/receipt-detail-pane';
 import { EmptyReceiptList } from '../receipts/empty-receipt-list';
+import { getRowVariant } from '../receipts/get-row-variant';
 import { ReceiptList } from '../receipts/receipt-list';
 import { ReceiptSearchField } from '../receipts/receipt-search-field';
 import { HomeListChips } from './home-list-chips';
@@ -48,6 +49,7 @@ export function HomeScreen() {
       <Screen>
         <ReceiptList
           query={query}
+          rowVariant={getRowVariant(listName, searchQuery)}
           header={header}
           footer={footer}
           empty={<EmptyReceiptList listName={listName} searchQuery={searchQuery} />}

@@ -11,6 +11,7 @@ import { ItemPriceField } from '../receipt-form/item-price-field';
 import { PaymentFields } from '../receipt-form/payment-fields';
 import { ServiceChipsField } from '../receipt-form/services/service-chips-field';
 import { useReceiptForm } from '../receipt-form/use-receipt-form';
+import { ReworkFields } from '../rework/rework-fields';
 import { PhotosAndNotes } from './photos-and-notes';
 import { QuickReceiptFooter } from './quick-receipt-footer';
 import { ReceiptBatchRow } from './receipt-batch-row';
@@ -22,21 +23,27 @@ export function QuickReceiptForm({ flow }: { flow: QuickReceiptFlow }) {
   const { t } = useLingui();
   const form = useReceiptForm(flow.initialValues);
   const isFirstPair = flow.receiptBatch.length === 0;
+  const { originalReceipt } = flow.initialValues;
+  const firstPairTitle = originalReceipt ? t`Take in again` : t`New receipt`;
   useQuickReceiptPersistence(form, flow.receiptBatch);
 
   return (
     <FormProvider {...form}>
       <ScreenHeader
-        title={isFirstPair ? t`New receipt` : t`Next pair`}
+        title={isFirstPair ? firstPairTitle : t`Next pair`}
         onClose={flow.closeForm}
-        actions={isFirstPair && !flow.isRestored && <StepReceiptChip />}
+        actions={isFirstPair && !flow.isRestored && !originalReceipt && <StepReceiptChip />}
       />
       <FormScrollView submitCount={form.formState.submitCount}>
         {flow.isRestored && (
           <Banner icon={History} message={t`Your unsaved receipt was restored.`} />
         )}
         {!isFirstPair && <ReceiptBatchRow receiptBatch={flow.receiptBatch} />}
-        <CustomerField />
+        {originalReceipt ? (
+          <ReworkFields receiptNumber={originalReceipt.number} />
+        ) : (
+          <CustomerField />
+        )}
         <ServiceChipsField itemIndex={0} />
         <PhotosAndNotes />
         <DatesField />

@@ -4,20 +4,27 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRouteCustomer } from '../receipt-form/customer/use-route-customer';
+import type { ReceiptFormValues } from '../receipt-form/receipt-form-values';
 import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
 import type { QuickReceipt, ReceiptBatch } from './stored-quick-receipt';
 
 export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
 
 /** Leads from one pair's form to the next, and from the last one to the share preview. */
-export function useQuickReceiptFlow(stored: QuickReceipt | null) {
+export function useQuickReceiptFlow(
+  stored: QuickReceipt | null,
+  prefilledValues?: ReceiptFormValues,
+) {
   const { t } = useLingui();
   const router = useRouter();
   const routeCustomer = useRouteCustomer();
   const { createEmptyValues } = useFormValuesFactory();
   const [current, setCurrent] = useState<QuickReceipt>(
     () =>
-      stored ?? { values: { ...createEmptyValues(), customer: routeCustomer }, receiptBatch: [] },
+      stored ?? {
+        values: prefilledValues ?? { ...createEmptyValues(), customer: routeCustomer },
+        receiptBatch: [],
+      },
   );
 
   /** One message goes to one customer, so a change of customer starts a new batch. */

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReceiptChange } from '@shoe-repair/contract/receipt-event';
+import type { ItemStatus } from '@shoe-repair/domain/item-status';
 import type { Format } from '../../i18n/use-format';
 
 export function describeReceiptChange(change: ReceiptChange, format: Format): string {
@@ -16,6 +17,12 @@ export function describeReceiptChange(change: ReceiptChange, format: Format): st
       return t({ message: 'Handed over', context: 'receipt history' });
     case 'cancelled':
       return t({ message: 'Cancelled', context: 'receipt history' });
+    case 'itemStatusChanged':
+      return change.itemNumbers
+        .map((itemNumber) => describeItemStatus(itemNumber, change.status))
+        .join('\n');
+    case 'rackLocationChanged':
+      return t`Rack location changed`;
     case 'paymentAdded':
     case 'refundAdded':
     case 'paymentVoided':
@@ -39,9 +46,24 @@ export function describeReceiptChange(change: ReceiptChange, format: Format): st
     }
     case 'photoRemoved':
       return t`Photo removed`;
-    case 'messageOpened':
-      return change.kind === 'ready' ? t`Pickup message opened` : t`Receipt message opened`;
+    case 'messageOpened': {
+      const descriptions = {
+        receipt: t`Receipt message opened`,
+        ready: t`Pickup message opened`,
+        reminder: t`Reminder opened`,
+      };
+      return descriptions[change.kind];
+    }
   }
+}
+
+function describeItemStatus(itemNumber: number, status: ItemStatus): string {
+  const descriptions = {
+    open: t`Item ${itemNumber} reopened`,
+    ready: t`Item ${itemNumber} marked ready`,
+    handedOver: t`Item ${itemNumber} handed over`,
+  };
+  return descriptions[status];
 }
 
 function describeEdit(edit: Extract<ReceiptChange, { type: 'edited' }>, format: Format): string {

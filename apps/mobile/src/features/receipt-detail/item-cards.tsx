@@ -1,23 +1,50 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import type { Item, ReceiptSummary } from '@shoe-repair/contract/receipt';
+import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { calculatePriceAdjustment } from '@shoe-repair/domain/receipt-totals';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { KeyValueRow } from '../../ui/key-value-row';
+import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { ItemPhotoGrid } from '../photos/item-photo-grid';
+import { formatPartialProgress } from '../receipts/format-partial-progress';
+import { ItemActions } from './item-actions';
+import { ItemHeading } from './item-heading';
+
+interface ItemCardsProps {
+  receipt: ReceiptSummary;
+  onHandOverItem: (itemId: string) => void;
+}
 
 /** One card for each item, followed by the receipt's notes. */
-export function ItemCards({ receipt }: { receipt: ReceiptSummary }) {
+export function ItemCards({ receipt, onHandOverItem }: ItemCardsProps) {
   const itemCount = receipt.items.length;
+  const tracksItems = itemCount > 1 && isActiveStatus(receipt.status);
+  const progress = formatPartialProgress(receipt);
   return (
     <>
+      {progress !== null && <SectionHeader title={progress} />}
       {receipt.items.map((item, index) => (
         <Card key={item.id}>
-          {itemCount > 1 && <ItemPosition itemNumber={index + 1} itemCount={itemCount} />}
+          {itemCount > 1 && (
+            <ItemHeading
+              itemNumber={index + 1}
+              itemCount={itemCount}
+              status={tracksItems ? item.status : null}
+            />
+          )}
           <ItemPhotoGrid receiptId={receipt.id} item={item} />
           {item.description !== null && <Text weight="semibold">{item.description}</Text>}
           <PriceLines item={item} />
+          {tracksItems && isActiveStatus(item.status) && (
+            <ItemActions
+              receipt={receipt}
+              item={item}
+              itemNumber={index + 1}
+              onHandOver={onHandOverItem}
+            />
+          )}
         </Card>
       ))}
       {receipt.notes !== null && (
@@ -29,16 +56,6 @@ export function ItemCards({ receipt }: { receipt: ReceiptSummary }) {
         </Card>
       )}
     </>
-  );
-}
-
-function ItemPosition({ itemNumber, itemCount }: { itemNumber: number; itemCount: number }) {
-  return (
-    <Text role="heading" variant="small" color="textMuted">
-      <Trans>
-        Item {itemNumber} of {itemCount}
-      </Trans>
-    </Text>
   );
 }
 

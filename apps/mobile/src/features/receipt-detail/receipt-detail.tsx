@@ -8,9 +8,11 @@ import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { Tag } from '../../ui/tag';
 import { BalanceCard } from '../payments/balance-card';
 import { PaymentList } from '../payments/payment-list';
+import { RackLocationCard } from '../rack-location/rack-location-card';
 import { findListedReceipt } from '../receipts/receipt-cache';
 import { useReceiptQuery, useRefetchReceipts } from '../receipts/receipt-queries';
 import { ReceiptStatusBadge } from '../receipts/receipt-status-badge';
+import { ReworkLinks } from '../rework/rework-links';
 import { CustomerCard } from './customer-card';
 import { ItemCards } from './item-cards';
 import { ReceiptDetailSkeleton } from './receipt-detail-skeleton';
@@ -67,7 +69,12 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
       />
       <ScreenScrollView onRefresh={refetchReceipts}>
         <CustomerCard receipt={receipt} />
-        <ItemCards receipt={receipt} />
+        <RackLocationCard receipt={receipt} />
+        <ReworkLinks receipt={receipt} />
+        <ItemCards
+          receipt={receipt}
+          onHandOverItem={(itemId) => setOpenSheet({ name: 'handover', receipt, itemId })}
+        />
         <BalanceCard
           receipt={receipt}
           onAddPayment={() => setOpenSheet({ name: 'addPayment', receipt })}

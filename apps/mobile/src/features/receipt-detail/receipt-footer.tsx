@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
-import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
+import { canReworkReceipt, isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
@@ -11,7 +11,9 @@ import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { Footer } from '../../ui/footer';
 import { IconButton } from '../../ui/icon-button';
+import { openReadyPreview } from '../receipts/open-ready-preview';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
+import { ReworkButton } from '../rework/rework-button';
 
 interface ReceiptFooterProps {
   receipt: ReceiptSummary;
@@ -36,6 +38,7 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
         ) : (
           <Button variant="secondary" {...shareButtonProps} />
         )}
+        {canReworkReceipt(receipt.status) && <ReworkButton receipt={receipt} />}
         {receipt.status === 'open' && (
           <>
             <Button variant="secondary" label={t`Hand over`} onPress={onHandOver} />
@@ -53,7 +56,7 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
             <Button
               variant="secondary"
               label={t({ message: 'Notify', comment: 'Tell the customer that the job is ready' })}
-              onPress={() => router.navigate(`/share?receiptIds=${receipt.id}&kind=ready`)}
+              onPress={() => openReadyPreview(receipt.id)}
             />
             <Button
               icon={ShoppingBag}

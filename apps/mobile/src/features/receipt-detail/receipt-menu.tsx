@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
+import { canCancelReceipt } from '@shoe-repair/domain/item-status';
 import { canCorrectCustomer, hasPermission } from '@shoe-repair/domain/permissions';
 import { canChangeStatus, canEditReceipt } from '@shoe-repair/domain/receipt-status';
 import { useRouter } from 'expo-router';
@@ -43,6 +44,9 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
   const correctionRestriction = canCorrectCustomer(member, receipt)
     ? null
     : t`Ask the owner or whoever took this receipt in.`;
+  const cancelRestriction = canCancelReceipt(receipt)
+    ? editRestriction
+    : t`An item was already handed over, so this receipt cannot be cancelled.`;
 
   const actions: (SheetAction | false)[] = [
     {
@@ -76,7 +80,7 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
       onPress: () => changeStatus.mutate({ receipt, status: 'open' }),
     },
     canChangeStatus(status, 'cancelled') &&
-      restrictAction(editRestriction, {
+      restrictAction(cancelRestriction, {
         label: t`Cancel receipt`,
         icon: Ban,
         destructive: true,

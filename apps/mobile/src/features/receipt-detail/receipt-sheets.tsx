@@ -9,7 +9,8 @@ import { CancelReceiptSheet } from './cancel-receipt-sheet';
  * neither the amount that the user is confirming nor the request that a retry repeats.
  */
 export type OpenSheet =
-  | { name: 'addPayment' | 'handover' | 'cancel'; receipt: Receipt }
+  | { name: 'addPayment' | 'cancel'; receipt: Receipt }
+  | { name: 'handover'; receipt: Receipt; itemId?: string }
   | { name: 'voidPayment'; receipt: Receipt; payment: Payment };
 
 interface ReceiptSheetsProps {
@@ -25,7 +26,11 @@ export function ReceiptSheets({ openSheet, onClose }: ReceiptSheetsProps) {
   return (
     <>
       <AddPaymentSheet receipt={getSheetReceipt('addPayment')} onClose={onClose} />
-      <HandoverSheet receipt={getSheetReceipt('handover')} onClose={onClose} />
+      <HandoverSheet
+        receipt={getSheetReceipt('handover')}
+        itemId={openSheet?.name === 'handover' ? openSheet.itemId : undefined}
+        onClose={onClose}
+      />
       <CancelReceiptSheet receipt={getSheetReceipt('cancel')} onClose={onClose} />
       <VoidPaymentSheet
         target={openSheet?.name === 'voidPayment' ? openSheet : null}

@@ -1,5 +1,6 @@
 import { customerContactSchema } from '@shoe-repair/contract/customers';
 import { calendarDateSchema, idSchema } from '@shoe-repair/contract/field-schemas';
+import { receiptLinkSchema } from '@shoe-repair/contract/receipt';
 import { PAYMENT_METHODS } from '@shoe-repair/domain/payment';
 import { z } from 'zod';
 
@@ -45,6 +46,8 @@ export const receiptFormValuesSchema = z.object({
   notes: z.string(),
   items: z.array(itemValuesSchema),
   payment: paymentValuesSchema,
+  /** Set when the form creates a rework of that receipt. */
+  originalReceipt: receiptLinkSchema.optional(),
 });
 export type ReceiptFormValues = z.output<typeof receiptFormValuesSchema>;
 export type CustomerValues = ReceiptFormValues['customer'];

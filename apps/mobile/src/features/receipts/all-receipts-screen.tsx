@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { SplitLayout } from '../../ui/split-layout';
 import { ReceiptDetailPane } from '../receipt-detail/receipt-detail-pane';
 import { EmptyReceiptList } from './empty-receipt-list';
+import { getRowVariant } from './get-row-variant';
 import { ReceiptList } from './receipt-list';
 import { useReceiptListQuery } from './receipt-queries';
 import { ReceiptSearchField } from './receipt-search-field';
@@ -51,6 +52,7 @@ export function AllReceiptsScreen() {
         <ScreenHeader title={t`All receipts`} onBack={() => router.back()} />
         <ReceiptList
           query={query}
+          rowVariant={getRowVariant(filter, searchQuery)}
           header={header}
           empty={<EmptyReceiptList listName={filter} searchQuery={searchQuery} />}
           selectedReceiptId={selection.selectedRowId}

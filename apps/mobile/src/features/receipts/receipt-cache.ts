@@ -50,7 +50,7 @@ export function refreshReceipt(queryClient: QueryClient, receiptId: string): Pro
   return queryClient.invalidateQueries({ queryKey: getReceiptQueryKey(receiptId) });
 }
 
-/** Returns the newest cached list row of the receipt, with empty `payments` and `events`. */
+/** Returns the newest cached list row of the receipt, without payments, events and links. */
 export function findListedReceipt(
   queryClient: QueryClient,
   receiptId: string,
@@ -60,7 +60,9 @@ export function findListedReceipt(
     .flatMap(([, list]) => (list ? getRows(list) : []))
     .filter((row) => row.id === receiptId)
     .sort((first, second) => second.version - first.version);
-  return summary && { ...summary, payments: [], events: [] };
+  return (
+    summary && { ...summary, payments: [], events: [], originalReceipt: null, reworkReceipts: [] }
+  );
 }
 
 function replaceRow(list: ReceiptPages, summary: ReceiptSummary): ReceiptPages {

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { PagedList } from '../../api/paged-list';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { HandoverSheet } from '../handover/handover-sheet';
+import type { RowVariant } from './get-row-variant';
 import { useRefetchReceipts } from './receipt-queries';
 import { ReceiptRow } from './receipt-row';
 
@@ -16,6 +17,7 @@ interface ReceiptListProps {
   /** A stable function keeps the rows from re-rendering with the list. */
   onOpenReceipt: (receiptId: string) => void;
   selectedReceiptId?: string;
+  rowVariant?: RowVariant;
   header?: ReactNode;
   footer?: ReactNode;
   /** Replaces the customer's name on each row. */
@@ -29,6 +31,7 @@ interface ReceiptListProps {
 export function ReceiptList({
   onOpenReceipt,
   selectedReceiptId,
+  rowVariant,
   getRowTitle,
   onRefresh,
   ...listProps
@@ -45,6 +48,7 @@ export function ReceiptList({
           <ReceiptRow
             receipt={receipt}
             title={getRowTitle?.(receipt)}
+            variant={rowVariant}
             selected={receipt.id === selectedReceiptId}
             onOpen={onOpenReceipt}
             onHandOver={setHandoverReceipt}

@@ -2,9 +2,11 @@ import {
   getReceiptCountsEndpoint,
   getReceiptEndpoint,
   isDueFilter,
+  listOtherReadyReceiptsEndpoint,
   listReceiptsEndpoint,
   type ReceiptFilter,
 } from '@shoe-repair/contract/receipts';
+import { MAX_PAGE_SIZE } from '@shoe-repair/domain/limits';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/use-api';
 import { usePagedQuery } from '../../api/use-paged-query';
@@ -49,6 +51,17 @@ export function useReceiptListQuery(listName: ReceiptListName, searchQuery: stri
       return listName === 'recent' ? { ...page, nextCursor: null } : page;
     },
     keepsPreviousRows: searchQuery !== '',
+  });
+}
+
+export function useOtherReadyReceiptsQuery(receiptId: string) {
+  const { callEndpoint } = useApi();
+  return useQuery({
+    queryKey: [...RECEIPTS_QUERY_KEY, 'otherReady', receiptId],
+    queryFn: () =>
+      callEndpoint(listOtherReadyReceiptsEndpoint, { receiptId, limit: MAX_PAGE_SIZE }),
+    // A cached result could name a receipt that has since been handed over.
+    gcTime: 0,
   });
 }
 

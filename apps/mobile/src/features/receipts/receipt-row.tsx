@@ -12,9 +12,12 @@ import { SPACING } from '../../ui/tokens';
 import { ReceiptThumbnail } from '../photos/receipt-thumbnail';
 import { BalanceLabel } from './balance-label';
 import { DueBadge } from './due-badge';
+import type { RowVariant } from './get-row-variant';
+import { HandoverRowFooter } from './handover-row-footer';
+import { ItemSummaryLabel } from './item-summary-label';
 import { NextActionButton } from './next-action-button';
 import { ReceiptStatusBadge } from './receipt-status-badge';
-import { summarizeItems } from './summarize-items';
+import { ReminderRowFooter } from './reminder-row-footer';
 
 const REGULAR_PHONE_WIDTH = 375;
 const NARROW_THUMBNAIL_SIZE = 48;
@@ -23,6 +26,7 @@ interface ReceiptRowProps {
   receipt: ReceiptSummary;
   /** Defaults to the customer's name. */
   title?: string;
+  variant?: RowVariant;
   selected?: boolean;
   onOpen: (receiptId: string) => void;
   /** Opens a `HandoverSheet` outside the row, because a handover can remove the row. */
@@ -32,6 +36,7 @@ interface ReceiptRowProps {
 export const ReceiptRow = memo(function ReceiptRow({
   receipt,
   title = receipt.customer.name,
+  variant = 'plain',
   selected = false,
   onOpen,
   onHandOver,
@@ -41,34 +46,38 @@ export const ReceiptRow = memo(function ReceiptRow({
   const isNarrow = useWindowDimensions().width < REGULAR_PHONE_WIDTH;
   const hasNextAction = isActiveStatus(receipt.status);
   return (
-    <View style={[rowStyles.container, selected && styles.selected]}>
-      <Pressable
-        accessibilityHint={selected ? t`Shown beside the list` : undefined}
-        onPress={() => onOpen(receipt.id)}
-        style={[rowStyles.content, styles.content, hasNextAction && styles.contentBeforeAction]}
-      >
-        <ReceiptThumbnail receipt={receipt} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <Tag label={receipt.number} />
-            <Text weight="semibold" numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
+    <View style={selected && styles.selected}>
+      <View style={rowStyles.container}>
+        <Pressable
+          accessibilityHint={selected ? t`Shown beside the list` : undefined}
+          onPress={() => onOpen(receipt.id)}
+          style={[rowStyles.content, styles.content, hasNextAction && styles.contentBeforeAction]}
+        >
+          <ReceiptThumbnail receipt={receipt} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
+          <View style={styles.lines}>
+            <View style={styles.line}>
+              <Tag label={receipt.number} />
+              <Text weight="semibold" numberOfLines={1} style={styles.title}>
+                {title}
+              </Text>
+            </View>
+            <ItemSummaryLabel receipt={receipt} />
+            <View style={styles.line}>
+              {receipt.status === 'open' ? (
+                <DueBadge pickupDate={receipt.pickupDate} />
+              ) : (
+                <ReceiptStatusBadge status={receipt.status} rackLocation={receipt.rackLocation} />
+              )}
+              <BalanceLabel receipt={receipt} />
+            </View>
           </View>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
-            {summarizeItems(receipt.items)}
-          </Text>
-          <View style={styles.line}>
-            {receipt.status === 'open' ? (
-              <DueBadge pickupDate={receipt.pickupDate} />
-            ) : (
-              <ReceiptStatusBadge status={receipt.status} />
-            )}
-            <BalanceLabel receipt={receipt} />
-          </View>
-        </View>
-      </Pressable>
-      {hasNextAction && <NextActionButton receipt={receipt} onHandOver={onHandOver} />}
+        </Pressable>
+        {hasNextAction && <NextActionButton receipt={receipt} onHandOver={onHandOver} />}
+      </View>
+      {variant === 'uncollected' && <ReminderRowFooter receipt={receipt} />}
+      {variant === 'searchResult' && receipt.status === 'open' && (
+        <HandoverRowFooter receiptNumber={receipt.number} onHandOver={() => onHandOver(receipt)} />
+      )}
     </View>
   );
 });

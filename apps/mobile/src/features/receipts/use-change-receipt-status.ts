@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { changeReceiptStatusEndpoint } from '@shoe-repair/contract/receipts';
-import { useRouter } from 'expo-router';
 import { useApi } from '../../api/use-api';
 import { showSuccessToast } from '../../ui/toast';
+import { openReadyPreview } from './open-ready-preview';
 import { useReceiptMutation } from './use-receipt-mutation';
 
 interface StatusChange {
@@ -15,13 +15,12 @@ interface StatusChange {
 export function useChangeReceiptStatus() {
   const { t } = useLingui();
   const { callEndpoint } = useApi();
-  const router = useRouter();
   return useReceiptMutation<StatusChange>({
     sendRequest: ({ receipt, status }, eventId) =>
       callEndpoint(changeReceiptStatusEndpoint, { receiptId: receipt.id, eventId, status }),
     onSaved: ({ receipt: { id, number: receiptNumber }, status }) => {
       if (status === 'ready') {
-        router.navigate(`/share?receiptIds=${id}&kind=ready`);
+        openReadyPreview(id);
       } else {
         showSuccessToast(t`Receipt ${receiptNumber} is open again.`);
       }

@@ -20,7 +20,7 @@ const STALE_RECEIPT_ERROR_CODES: ApiErrorCode[] = [
 
 interface ReceiptMutationOptions<Variables> {
   sendRequest: (variables: Variables, requestId: string) => Promise<Receipt>;
-  onSaved: (variables: Variables) => void;
+  onSaved: (variables: Variables, savedReceipt: Receipt) => void;
   /** Called once `variables.receipt` is outdated: after a save, and after a conflict. */
   onReceiptChanged?: () => void;
   /** Replaces the toast for an error that is not a conflict. */
@@ -58,7 +58,7 @@ export function useReceiptMutation<Variables extends { receipt: ReceiptSummary }
       storeReceipt(queryClient, savedReceipt);
       haptics.playConfirmation();
       onReceiptChanged?.();
-      onSaved(variables);
+      onSaved(variables, savedReceipt);
     },
     onError: (error, { receipt }) => {
       // Also after a network error, because the write may have been committed.

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useDependencies } from '../../app-dependencies';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { FormScrollView } from '../../ui/form-scroll-view';
+import { RackLocationPrompt } from '../rack-location/rack-location-prompt';
 import { MessageCard } from './message-card';
 import { ReceiptImages } from './receipt-images';
 import { ShareFooter } from './share-footer';
@@ -31,6 +32,8 @@ export function SharePreview({ message, kind }: { message: CustomerMessage; kind
   return (
     <>
       <FormScrollView>
+        {kind === 'ready' &&
+          message.receipts.map(({ id }) => <RackLocationPrompt key={id} receiptId={id} />)}
         <ReceiptImages message={message} query={imagesQuery} />
         <MessageCard text={text} onChangeText={setEditedText} />
       </FormScrollView>

@@ -19,6 +19,7 @@ export function ShareScreen() {
   const titles: Record<MessageKind, string> = {
     receipt: t`Share receipt`,
     ready: t`Ready for pickup`,
+    reminder: t`Pickup reminder`,
   };
 
   return (

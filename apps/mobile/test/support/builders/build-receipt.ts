@@ -20,6 +20,7 @@ export function buildPhoto(overrides = {}) {
 export function buildItem({ price = 10_000, ...overrides } = {}) {
   return {
     id: randomUUID(),
+    status: 'open',
     description: null,
     services: [{ serviceId: randomUUID(), name: 'Heel replacement', price }],
     price,
@@ -45,23 +46,30 @@ export function buildPayment(overrides = {}) {
 }
 
 /** Defaults to an open, unpaid receipt with one item that costs `total`. */
-export function buildReceiptSummary({ total = 10_000, paidAmount = 0, ...overrides } = {}) {
+export function buildReceiptSummary({
+  total = 10_000,
+  paidAmount = 0,
+  status = 'open',
+  ...overrides
+} = {}) {
   return {
     id: randomUUID(),
     number: 1042,
-    status: 'open',
+    status,
     version: 1,
     customer: buildCustomerContact(),
     orderDate: '2027-01-09',
     pickupDate: '2027-01-12',
     notes: null,
-    items: [buildItem({ price: total })],
+    items: [buildItem({ price: total, status: status === 'cancelled' ? 'open' : status })],
     total,
     paidAmount,
     balance: total - paidAmount,
     createdBy: MEMBER_ID,
     readyAt: null,
     handedOverAt: null,
+    rackLocation: null,
+    lastMessage: null,
     ...overrides,
   };
 }
@@ -70,5 +78,5 @@ export function buildReceiptSummary({ total = 10_000, paidAmount = 0, ...overrid
 export function buildReceipt(overrides = {}) {
   const summary = buildReceiptSummary(overrides);
   const payments = summary.paidAmount > 0 ? [buildPayment({ amount: summary.paidAmount })] : [];
-  return { payments, events: [], ...summary };
+  return { payments, events: [], originalReceipt: null, reworkReceipts: [], ...summary };
 }

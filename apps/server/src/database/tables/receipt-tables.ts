@@ -1,8 +1,9 @@
 import type { CustomerContact } from '@shoe-repair/contract/customers';
-import type { ItemService } from '@shoe-repair/contract/receipt';
+import type { ItemService, ReceiptSummary } from '@shoe-repair/contract/receipt';
 import type { ReceiptChange } from '@shoe-repair/contract/receipt-event';
 import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
 import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
+import type { ItemStatus } from '@shoe-repair/domain/item-status';
 import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
 import type { ReceiptStatus } from '@shoe-repair/domain/receipt-status';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
@@ -50,6 +51,11 @@ export interface ReceiptTables {
     updatedAt: Timestamp;
     readyAt: Timestamp | null;
     handedOverAt: Timestamp | null;
+    rackLocation: string | null;
+    /** The latest `messageOpened` event, denormalized so that a list does not read the history. */
+    lastMessage: JSONColumnType<ReceiptSummary['lastMessage'], string | null, string | null>;
+    /** The receipt that this one is a rework of. */
+    originalReceiptId: string | null;
     draftPosition: JSONColumnType<DraftPosition | null, string | null, string | null>;
     /** A typed customer, who is created only when the draft is finished. */
     draftCustomer: JSONColumnType<Omit<CustomerContact, 'id'> | null, string | null, string | null>;
@@ -59,6 +65,7 @@ export interface ReceiptTables {
   items: TenantKey & {
     receiptId: string;
     position: number;
+    status: Generated<ItemStatus>;
     description: string | null;
     services: JSONColumnType<ItemService[]>;
     price: number;

@@ -1,5 +1,6 @@
 import type { Business } from '@shoe-repair/contract/businesses';
 import type { Receipt } from '@shoe-repair/contract/receipt';
+import { getPartialProgress } from '@shoe-repair/domain/item-status';
 import { createBusinessFormat } from '../../business-format.ts';
 import { renderTemplate } from '../../html/render-template.ts';
 import {
@@ -33,12 +34,15 @@ export async function buildReceiptDocument(
 ): Promise<ImageDocument> {
   const format = createBusinessFormat(business);
   const { i18n } = format;
+  const printsItemStatuses = getPartialProgress(receipt) !== null;
   const html = renderTemplate('receipt-image', business.language, {
     format,
     business,
     receipt,
     items: receipt.items.map((item) => ({
       description: item.description,
+      status: item.status,
+      statusLabel: printsItemStatuses ? getStatusLabel(format, item.status) : null,
       lines: buildItemLines(format, item),
       ...selectPrintedPhotos(item.photos, receipt.items.length),
     })),

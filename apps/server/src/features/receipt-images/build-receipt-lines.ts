@@ -3,7 +3,7 @@ import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
 import { calculatePriceAdjustment } from '@shoe-repair/domain/receipt-totals';
 import type { BusinessFormat } from '../../business-format.ts';
 
-export type PrintedItem = Pick<Item, 'description' | 'services' | 'price' | 'photos'>;
+export type PrintedItem = Pick<Item, 'status' | 'description' | 'services' | 'price' | 'photos'>;
 export type PrintedPayment = Pick<Payment, 'kind' | 'method' | 'amount' | 'voidedAt'>;
 
 interface ReceiptLine {

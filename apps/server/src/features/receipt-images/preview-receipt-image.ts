@@ -45,7 +45,9 @@ function buildSampleReceipt(
     pickupDate: addDays(orderDate, business.turnaroundDays),
     handedOverAt: null,
     notes: null,
-    items: [{ description: null, services: [service], price: SAMPLE_TOTAL, photos: [] }],
+    items: [
+      { status: 'open', description: null, services: [service], price: SAMPLE_TOTAL, photos: [] },
+    ],
     payments: [{ kind: 'payment', method: 'cash', amount: SAMPLE_DEPOSIT, voidedAt: null }],
     total: SAMPLE_TOTAL,
     balance: SAMPLE_TOTAL - SAMPLE_DEPOSIT,

@@ -21,12 +21,12 @@ export async function applyStatusTransition(
   if (!canChangeStatus(receipt.status, status)) {
     throw new ApiError('invalidStatus', `status cannot change from ${receipt.status} to ${status}`);
   }
-  const timestampsByStatus = {
+  const columnsByStatus = {
     open: { readyAt: null },
     ready: { readyAt: context.currentTime },
     handedOver: { handedOverAt: context.currentTime },
-    cancelled: {},
+    cancelled: { rackLocation: null },
   };
-  await updateReceiptRow(context, receipt.id, { status, ...timestampsByStatus[status] });
+  await updateReceiptRow(context, receipt.id, { status, ...columnsByStatus[status] });
   await insertReceiptEvent(context, receipt.id, { type: EVENT_TYPE_BY_STATUS[status] }, request);
 }

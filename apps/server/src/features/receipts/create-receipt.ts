@@ -8,6 +8,7 @@ import { lockBusiness } from '../businesses/lock-business.ts';
 import { resolveCustomerId } from '../customers/resolve-customer-id.ts';
 import { recordPayment } from '../payments/record-payment.ts';
 import { allocateReceiptNumber } from './allocate-receipt-number.ts';
+import { assertReworkAllowed } from './assert-rework-allowed.ts';
 import { getReceipt } from './get-receipt.ts';
 import { insertReceiptEvent, isRepeatedRequest } from './receipt-events.ts';
 import { saveReceiptContent } from './save-receipt-content.ts';
@@ -34,11 +35,16 @@ export async function issueReceipt(
   input: CreateReceiptInput,
   storedDraft?: { items: Item[] },
 ): Promise<Receipt> {
-  const { id, items, payment } = input;
+  const { id, items, payment, originalReceipt } = input;
+  const customerId = await resolveCustomerId(context, input.customer);
+  if (originalReceipt) {
+    await assertReworkAllowed(context, originalReceipt.id, customerId);
+  }
   await saveReceiptContent(context, storedDraft, input, {
     status: 'open',
     number: await allocateReceiptNumber(context),
-    customerId: await resolveCustomerId(context, input.customer),
+    customerId,
+    originalReceiptId: originalReceipt?.id,
     draftPosition: null,
     draftCustomer: null,
     draftRequestHash: null,

@@ -1,6 +1,7 @@
 import { ApiError } from '@shoe-repair/contract/api-error';
 import type { Receipt } from '@shoe-repair/contract/receipt';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { NotNull } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { MemberContext } from '../../http/context.ts';
 import {
   addBalance,
@@ -14,7 +15,12 @@ export async function getReceipt(
   receiptId: string,
 ): Promise<Receipt> {
   const row = await selectReceiptSummaries(transaction)
-    .select((receipt) => [selectPayments(receipt), selectEvents(receipt)])
+    .select((receipt) => [
+      selectPayments(receipt),
+      selectEvents(receipt),
+      selectOriginalReceipt(receipt),
+      selectReworkReceipts(receipt),
+    ])
     .where('receipts.id', '=', receiptId)
     .executeTakeFirstOrThrow(() => new ApiError('notFound', `receipt ${receiptId} does not exist`));
   return addBalance(row);
@@ -55,4 +61,25 @@ function selectEvents(receipt: ReceiptExpressionBuilder) {
       .whereRef('receiptEvents.receiptId', '=', 'receipts.id')
       .orderBy('receiptEvents.sequence', 'desc'),
   ).as('events');
+}
+
+function selectOriginalReceipt(receipt: ReceiptExpressionBuilder) {
+  return jsonObjectFrom(
+    receipt
+      .selectFrom('receipts as original')
+      .select(['original.id', 'original.number'])
+      .whereRef('original.id', '=', 'receipts.originalReceiptId')
+      .$narrowType<{ number: NotNull }>(),
+  ).as('originalReceipt');
+}
+
+function selectReworkReceipts(receipt: ReceiptExpressionBuilder) {
+  return jsonArrayFrom(
+    receipt
+      .selectFrom('receipts as rework')
+      .select(['rework.id', 'rework.number'])
+      .whereRef('rework.originalReceiptId', '=', 'receipts.id')
+      .orderBy('rework.number')
+      .$narrowType<{ number: NotNull }>(),
+  ).as('reworkReceipts');
 }

@@ -9,6 +9,7 @@ import type { Tables } from '../../database/database.ts';
 import { createPage, parseCursor } from '../../database/pagination.ts';
 import { assertPremium } from '../../http/access.ts';
 import type { MemberContext } from '../../http/context.ts';
+import { listReadyReceipts } from './list-ready-receipts.ts';
 import { matchReceiptFilter } from './match-receipt-filter.ts';
 import { addBalance, selectReceiptSummaries } from './receipt-summary.ts';
 import { searchReceiptNumbers } from './search-receipt-numbers.ts';
@@ -27,6 +28,9 @@ export async function listReceipts(
     assertPremium(business);
   }
   const searchQuery = parseSearchQuery(query, business.countryCode);
+  if (filter === 'ready' && !searchQuery) {
+    return listReadyReceipts(context, { cursor, limit });
+  }
   const exactNumber = searchQuery?.receiptNumber ?? null;
   const previousSortKey = parseCursor(cursor, z.int32());
   const filterCondition = matchReceiptFilter(context, filter);

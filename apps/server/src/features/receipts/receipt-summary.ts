@@ -23,6 +23,8 @@ export function selectReceiptSummaries(transaction: DatabaseTransaction) {
       'receipts.createdBy',
       'receipts.readyAt',
       'receipts.handedOverAt',
+      'receipts.rackLocation',
+      'receipts.lastMessage',
     ])
     .select((receipt) => [selectCustomer(receipt), selectItems(receipt)])
     .where('receipts.number', 'is not', null)
@@ -50,6 +52,7 @@ export function selectItems(receipt: ReceiptExpressionBuilder) {
       .selectFrom('items')
       .select([
         'items.id',
+        'items.status',
         'items.description',
         'items.services',
         'items.price',

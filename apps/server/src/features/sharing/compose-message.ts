@@ -1,9 +1,11 @@
 import type { Business } from '@shoe-repair/contract/businesses';
 import type { MessageKind } from '@shoe-repair/contract/customer-messages';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
+import { hasItemAwaitingPickup } from '@shoe-repair/domain/item-status';
 import { sumAmounts } from '@shoe-repair/domain/money';
 import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { createBusinessFormat, type BusinessFormat } from '../../business-format.ts';
+import { describePartialProgress } from '../receipt-images/describe-partial-progress.ts';
 
 interface LinkedReceipt extends ReceiptSummary {
   statusUrl: string;
@@ -35,11 +37,21 @@ function composeGreeting(
 ): string {
   const values = { customerName, receiptCount: receipts.length };
   // Another member may have reopened or handed over a receipt since it was marked ready.
-  if (kind === 'ready' && receipts.every((receipt) => receipt.status === 'ready')) {
+  const areAllReady = receipts.every((receipt) => receipt.status === 'ready');
+  if (kind === 'reminder' && areAllReady) {
+    return i18n._(
+      '{receiptCount, plural, one {Hello {customerName}, a friendly reminder that your repair is waiting for you.} other {Hello {customerName}, a friendly reminder that your repairs are waiting for you.}}',
+      values,
+    );
+  }
+  if (kind === 'ready' && areAllReady) {
     return i18n._(
       '{receiptCount, plural, one {Hello {customerName}, your repair is ready.} other {Hello {customerName}, your repairs are ready.}}',
       values,
     );
+  }
+  if (kind !== 'receipt' && receipts.some(hasItemAwaitingPickup)) {
+    return i18n._('Hello {customerName}, part of your order is ready.', values);
   }
   return i18n._(
     '{receiptCount, plural, one {Hello {customerName}, here is your receipt.} other {Hello {customerName}, here are your receipts.}}',
@@ -51,6 +63,7 @@ function composeReceiptParagraph(format: BusinessFormat, receipt: LinkedReceipt)
   const { i18n } = format;
   const lines = [
     describeStatus(format, receipt),
+    ...describePartialProgress(format, receipt),
     describeBalance(format, receipt),
     isActiveStatus(receipt.status) &&
       i18n._('Follow your repair: {url}', { url: receipt.statusUrl }),

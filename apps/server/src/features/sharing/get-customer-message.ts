@@ -5,6 +5,7 @@ import type {
   getCustomerMessageEndpoint,
 } from '@shoe-repair/contract/customer-messages';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
+import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { buildStatusUrl } from '@shoe-repair/domain/status-link';
 import type { MemberIoContext } from '../../http/context.ts';
 import { addBalance, selectReceiptSummaries } from '../receipts/receipt-summary.ts';
@@ -39,8 +40,13 @@ export async function getCustomerMessage(
     receipts: receipts.map((receipt) => ({
       id: receipt.id,
       number: receipt.number,
-      revision: hash('sha256', JSON.stringify(receipt), 'base64url'),
+      revision: getImageRevision(receipt),
     })),
     pendingPhotoCount: photos.filter((photo) => !photo.isUploaded).length,
   };
+}
+
+function getImageRevision(receipt: ReceiptSummary): string {
+  // `lastMessage` is not printed, and it changes while another app is reading the image file.
+  return hash('sha256', JSON.stringify({ ...receipt, lastMessage: null }), 'base64url');
 }

@@ -17,6 +17,11 @@ export async function recordMessageOpened(
   if (await isRepeatedRequest(context, request)) {
     return receipt;
   }
+  await context.transaction
+    .updateTable('receipts')
+    .set({ lastMessage: JSON.stringify({ openedAt: context.currentTime, channel }) })
+    .where('id', '=', receiptId)
+    .execute();
   await insertReceiptEvent(context, receiptId, { type: 'messageOpened', kind, channel }, request);
   return getReceipt(context, receiptId);
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@shoe-repair/domain/language';
 import { createBusinessFormat, type BusinessFormat } from '../../business-format.ts';
 import { createI18n } from '../../i18n.ts';
+import { describePartialProgress } from '../receipt-images/describe-partial-progress.ts';
 import {
   getBalanceLabel,
   getPickupLabel,
@@ -31,6 +32,7 @@ export function buildStatusPage(receipt: PublicReceipt) {
     receiptNumber,
     statusLabel: getStatusLabel(format, status),
     progress: status === 'cancelled' ? null : buildProgress(format, receipt),
+    partialProgress: describePartialProgress(format, receipt),
     balanceLabel: getBalanceLabel(format, receipt),
     balance: format.formatAmount(receipt.balance),
     callLabel:

@@ -1,0 +1,1 @@
+export { ReworkScreen as default } from '../../../../features/rework/rework-screen';

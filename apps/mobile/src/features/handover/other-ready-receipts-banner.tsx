@@ -1,0 +1,25 @@
+import { plural } from '@lingui/core/macro';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { Banner } from '../../ui/banner';
+import { useOtherReadyReceiptsQuery } from '../receipts/receipt-queries';
+
+/** A hint that never blocks the handover: it renders nothing while loading and after an error. */
+export function OtherReadyReceiptsBanner({ receiptId }: { receiptId: string }) {
+  const receipts = useOtherReadyReceiptsQuery(receiptId).data?.data ?? [];
+  const receiptCount = receipts.length;
+  if (receiptCount === 0) {
+    return null;
+  }
+  const receiptNumbers = receipts
+    .map(({ number, rackLocation }) => (rackLocation ? `${number} (${rackLocation})` : number))
+    .join(', ');
+  return (
+    <Banner
+      icon={ShoppingBag}
+      message={plural(receiptCount, {
+        one: `This customer has # more receipt ready: ${receiptNumbers}`,
+        other: `This customer has # more receipts ready: ${receiptNumbers}`,
+      })}
+    />
+  );
+}

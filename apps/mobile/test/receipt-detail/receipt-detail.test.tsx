@@ -46,7 +46,8 @@ describe('content', () => {
   test('numbers the items of a receipt that has several', async () => {
     await renderReceipt(buildReceipt({ items: [buildItem(), buildItem({ description: 'Belt' })] }));
 
-    expect(screen.getByText('Item 2 of 2').parent).toHaveTextContent(/Belt/);
+    const itemCard = screen.getByText('Item 2 of 2').parent.parent;
+    expect(itemCard).toHaveTextContent(/Belt/);
   });
 
   test.each([

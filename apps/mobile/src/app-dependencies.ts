@@ -3,8 +3,9 @@ import type { Billing } from './adapters/billing';
 import type { CodeScanner } from './adapters/code-scanner';
 import type { CrashReporter } from './adapters/crash-reporter';
 import type { DeviceLocale } from './adapters/device-locale';
+import type { Downloads } from './adapters/downloads';
+import type { FilePicker } from './adapters/file-picker';
 import type { Haptics } from './adapters/haptics';
-import type { ImageFiles } from './adapters/image-files';
 import type { KeyValueStorage } from './adapters/key-value-storage';
 import type { LayoutDirection } from './adapters/layout-direction';
 import type { NetworkStatus } from './adapters/network-status';
@@ -30,12 +31,13 @@ export interface AppDependencies {
   networkStatus: NetworkStatus;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  filePicker: FilePicker;
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   urlOpener: UrlOpener;
   codeScanner: CodeScanner;
   billing: Billing;
-  imageFiles: ImageFiles;
+  downloads: Downloads;
   shareSheet: ShareSheet;
 }
 

@@ -4,8 +4,11 @@ import { authRoutes } from './features/auth/routes.ts';
 import { billingRoutes } from './features/billing/routes.ts';
 import { businessRoutes } from './features/businesses/routes.ts';
 import { catalogRoutes } from './features/catalog/routes.ts';
+import { customerErasureRoutes } from './features/customer-erasure/routes.ts';
+import { customerImportRoutes } from './features/customer-import/routes.ts';
 import { customerRoutes } from './features/customers/routes.ts';
 import { draftRoutes } from './features/drafts/routes.ts';
+import { exportRoutes } from './features/exports/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { paymentRoutes } from './features/payments/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
@@ -23,8 +26,11 @@ export const ROUTES = [
   ...billingRoutes,
   ...businessRoutes,
   ...catalogRoutes,
+  ...customerErasureRoutes,
+  ...customerImportRoutes,
   ...customerRoutes,
   ...draftRoutes,
+  ...exportRoutes,
   ...healthRoutes,
   ...paymentRoutes,
   ...photoRoutes,

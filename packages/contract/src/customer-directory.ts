@@ -17,6 +17,7 @@ const WRITE_ACCESS = { ...READ_ACCESS, permission: 'manageCustomers' } as const;
 
 export const customerSchema = customerContactSchema.extend({
   notes: z.string().nullable(),
+  isErased: z.boolean(),
   version: z.int(),
   createdAt: timestampSchema,
   /** The sum of the balances of the customer's receipts. */

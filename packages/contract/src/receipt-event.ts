@@ -35,6 +35,7 @@ const receiptChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('paymentVoided'), ...paymentFields }),
   z.object({ type: z.literal('refundVoided'), ...paymentFields }),
   z.object({ type: z.literal('customerCorrected') }),
+  z.object({ type: z.literal('customerErased') }),
   z.object({ type: z.literal('customerReassigned') }),
   z.object({ type: z.literal('photosAdded'), photoCount: z.int() }),
   z.object({ type: z.literal('photoRemoved') }),

@@ -51,7 +51,8 @@ export const receiptSummarySchema = z.object({
   number: z.int(),
   status: z.enum(RECEIPT_STATUSES),
   version: z.int(),
-  customer: customerContactSchema,
+  /** An erased customer has a placeholder name in the business language. */
+  customer: customerContactSchema.extend({ isErased: z.boolean() }),
   orderDate: calendarDateSchema,
   pickupDate: calendarDateSchema,
   notes: z.string().nullable(),

@@ -17,6 +17,11 @@ export const MAX_AMOUNT = 10 ** 12;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 50_000;
+/** The size of an XLSX file's content after decompression. */
+export const MAX_INFLATED_IMPORT_BYTES = 64 * 1024 * 1024;
+
 export const MAX_REPORT_YEARS = 10;
 
 export const DEFAULT_PAGE_SIZE = 20;

@@ -1,4 +1,5 @@
-import type { PhotoPicker, PickerResult } from '../../src/adapters/photo-picker';
+import type { PhotoPicker } from '../../src/adapters/photo-picker';
+import { openFileDialog } from './open-file-dialog';
 
 /** Storing `denied` under this key simulates a refused permission. */
 const PERMISSION_KEY = 'preview.photoPermission';
@@ -9,19 +10,8 @@ export const browserPhotoPicker: PhotoPicker = {
     if (localStorage.getItem(PERMISSION_KEY) === 'denied') {
       return { status: 'permissionDenied' };
     }
-    return openFileDialog({ multiple: source === 'gallery' });
+    const files = await openFileDialog({ accept: 'image/*', multiple: source === 'gallery' });
+    const uris = files.map((file) => URL.createObjectURL(file));
+    return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
   },
 };
-
-function openFileDialog({ multiple }: { multiple: boolean }): Promise<PickerResult> {
-  const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept: 'image/*', multiple });
-  return new Promise((resolve) => {
-    input.addEventListener('cancel', () => resolve({ status: 'cancelled' }));
-    input.addEventListener('change', () => {
-      const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
-      resolve({ status: 'picked', uris });
-    });
-    input.click();
-  });
-}

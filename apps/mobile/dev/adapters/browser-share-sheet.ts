@@ -1,4 +1,5 @@
 import type { ShareSheet } from '../../src/adapters/share-sheet';
+import { createDownloadLink } from './browser-downloads';
 
 const DIALOG_HTML = `
   <form method="dialog" style="display: grid; gap: 12px; font: 14px/20px sans-serif">
@@ -9,11 +10,16 @@ const DIALOG_HTML = `
   </form>`;
 
 export const browserShareSheet: ShareSheet = {
-  openShareSheet({ message = '', imageUris = [] }) {
+  openShareSheet({ message = '', imageUris = [], workbookUri }) {
     const dialog = document.createElement('dialog');
     dialog.ariaLabel = 'System share sheet';
     dialog.innerHTML = DIALOG_HTML;
-    dialog.querySelector('#shared-content')?.append(...imageUris.map(createThumbnail), message);
+    dialog
+      .querySelector('#shared-content')
+      ?.append(
+        ...imageUris.map(createThumbnail),
+        workbookUri ? createDownloadLink(workbookUri) : message,
+      );
     document.body.append(dialog);
     dialog.showModal();
 

@@ -4,7 +4,8 @@ import { getDeviceLocale } from '../../src/adapters/device-locale';
 import type { AppDependencies } from '../../src/app-dependencies';
 import { readConfig } from '../../src/read-config';
 import { browserCodeScanner } from './browser-code-scanner';
-import { browserImageFiles } from './browser-image-files';
+import { browserDownloads } from './browser-downloads';
+import { browserFilePicker } from './browser-file-picker';
 import { applyBrowserLayoutDirection } from './browser-layout-direction';
 import { browserNetworkStatus } from './browser-network-status';
 import { browserPhotoPicker } from './browser-photo-picker';
@@ -31,12 +32,13 @@ export function createBrowserDependencies(): AppDependencies {
     networkStatus: browserNetworkStatus,
     crashReporter: consoleCrashReporter,
     haptics: { playConfirmation: () => undefined },
+    filePicker: browserFilePicker,
     photoPicker: browserPhotoPicker,
     photoStore: browserPhotoStore,
     urlOpener: browserUrlOpener,
     codeScanner: browserCodeScanner,
     billing: createHostedBilling(browserUrlOpener.openUrl),
-    imageFiles: browserImageFiles,
+    downloads: browserDownloads,
     shareSheet: browserShareSheet,
   };
 }

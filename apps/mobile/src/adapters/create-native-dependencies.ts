@@ -6,8 +6,9 @@ import type { AppConfig } from '../read-config';
 import { nativeCodeScanner } from './code-scanner';
 import type { CrashReporter } from './crash-reporter';
 import { getDeviceLocale } from './device-locale';
+import { nativeDownloads } from './downloads';
+import { nativeFilePicker } from './file-picker';
 import { nativeHaptics } from './haptics';
-import { nativeImageFiles } from './image-files';
 import { nativeKeyValueStorage } from './key-value-storage';
 import { applyNativeLayoutDirection } from './layout-direction';
 import { nativeBilling } from './native-billing';
@@ -38,12 +39,13 @@ export function createNativeDependencies(
     networkStatus: createNativeNetworkStatus(config.apiBaseUrl),
     crashReporter,
     haptics: nativeHaptics,
+    filePicker: nativeFilePicker,
     photoPicker: nativePhotoPicker,
     photoStore: nativePhotoStore,
     urlOpener: nativeUrlOpener,
     codeScanner: nativeCodeScanner,
     billing: nativeBilling,
-    imageFiles: nativeImageFiles,
+    downloads: nativeDownloads,
     shareSheet: nativeShareSheet,
   };
 }

@@ -1,9 +1,12 @@
+import { XLSX_CONTENT_TYPE } from '@shoe-repair/contract/exports';
 import Share from 'react-native-share';
 
 interface ShareContent {
   message?: string;
-  /** Local PNG files, as `ImageFiles.downloadImage` returns them. */
+  /** Local PNG files, as `Downloads.downloadFile` returns them. */
   imageUris?: string[];
+  /** A local XLSX file, shared instead of images. */
+  workbookUri?: string;
 }
 
 export interface ShareSheet {
@@ -12,13 +15,16 @@ export interface ShareSheet {
 }
 
 export const nativeShareSheet: ShareSheet = {
-  async openShareSheet({ message, imageUris = [] }) {
-    const result = await Share.open({ message, ...getFileOptions(imageUris), failOnCancel: false });
+  async openShareSheet({ message, ...files }) {
+    const result = await Share.open({ message, ...getFileOptions(files), failOnCancel: false });
     return result.success ? 'chosen' : 'dismissed';
   },
 };
 
-function getFileOptions(imageUris: string[]) {
+function getFileOptions({ imageUris = [], workbookUri }: ShareContent) {
+  if (workbookUri) {
+    return { url: workbookUri, type: XLSX_CONTENT_TYPE };
+  }
   if (imageUris.length === 0) {
     return {};
   }

@@ -9,6 +9,6 @@ export async function clearDeviceData(dependencies: AppDependencies): Promise<vo
     ...keys.map((key) => keyValueStorage.removeItem(key)),
     dependencies.clearImageCache(),
     dependencies.photoStore.deleteAllPhotos(),
-    dependencies.imageFiles.deleteDownloads(),
+    dependencies.downloads.deleteDownloads(),
   ]);
 }

@@ -7,7 +7,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildCustomerContact, buildReceipt } from '../support/builders/build-receipt';
 import { createFakeApi } from '../support/fake-api';
-import { createFakeImageFiles } from '../support/fake-image-files';
+import { createFakeDownloads } from '../support/fake-downloads';
 import { renderApp } from '../support/render-app';
 
 const FIRST_RECEIPT = { id: '00000000-0000-4000-8000-000000001042', number: 1042, revision: 'a' };
@@ -41,10 +41,10 @@ async function openSharePreview({ message = buildMessage(), dependencies = {} } 
   };
 }
 
-function createFailingImageFiles() {
-  const imageFiles = createFakeImageFiles();
-  imageFiles.downloadImage.mockRejectedValue(new ApiError('invalidResponse', 'HTTP status 500'));
-  return imageFiles;
+function createFailingDownloads() {
+  const downloads = createFakeDownloads();
+  downloads.downloadFile.mockRejectedValue(new ApiError('invalidResponse', 'HTTP status 500'));
+  return downloads;
 }
 
 test('Share opens the share sheet with the message and the image of every receipt', async () => {
@@ -61,9 +61,9 @@ test('Share opens the share sheet with the message and the image of every receip
 
 test('Share waits for an image that is still downloading', async () => {
   const download = Promise.withResolvers();
-  const imageFiles = createFakeImageFiles();
-  imageFiles.downloadImage.mockReturnValue(download.promise);
-  const { pressButton, dependencies } = await openSharePreview({ dependencies: { imageFiles } });
+  const downloads = createFakeDownloads();
+  downloads.downloadFile.mockReturnValue(download.promise);
+  const { pressButton, dependencies } = await openSharePreview({ dependencies: { downloads } });
 
   await pressButton('Share');
   await act(() => download.resolve('file:///cache/late.png'));
@@ -74,8 +74,8 @@ test('Share waits for an image that is still downloading', async () => {
 });
 
 test('shares the text alone when the image fails', async () => {
-  const imageFiles = createFailingImageFiles();
-  const { pressButton, dependencies } = await openSharePreview({ dependencies: { imageFiles } });
+  const downloads = createFailingDownloads();
+  const { pressButton, dependencies } = await openSharePreview({ dependencies: { downloads } });
   await screen.findByText(/You can still share the message/);
 
   await pressButton('Share');
@@ -87,10 +87,10 @@ test('shares the text alone when the image fails', async () => {
 });
 
 test('Retry loads an image that failed', async () => {
-  const imageFiles = createFailingImageFiles();
-  const { pressButton } = await openSharePreview({ dependencies: { imageFiles } });
+  const downloads = createFailingDownloads();
+  const { pressButton } = await openSharePreview({ dependencies: { downloads } });
   await screen.findByText(/You can still share the message/);
-  imageFiles.downloadImage.mockResolvedValue('file:///cache/receipt-1042.png');
+  downloads.downloadFile.mockResolvedValue('file:///cache/receipt-1042.png');
 
   await pressButton('Retry');
 
@@ -107,7 +107,7 @@ test('downloads the image again when a pending photo arrives', async () => {
     buildMessage({ receipts: [{ ...FIRST_RECEIPT, revision: 'b' }] }),
   );
 
-  await waitFor(() => expect(dependencies.imageFiles.downloadImage).toHaveBeenCalledTimes(2), {
+  await waitFor(() => expect(dependencies.downloads.downloadFile).toHaveBeenCalledTimes(2), {
     timeout: 5_000,
   });
 });
@@ -210,14 +210,14 @@ test('Save image adds the image to the gallery', async () => {
 
   await pressButton('Save image');
 
-  expect(dependencies.imageFiles.saveToGallery).toHaveBeenCalledWith([
+  expect(dependencies.downloads.saveToGallery).toHaveBeenCalledWith([
     'file:///cache/receipt-1042.png',
   ]);
 });
 
 test('links to the settings when saving is not permitted', async () => {
   const { pressButton, dependencies } = await openSharePreview();
-  dependencies.imageFiles.saveToGallery.mockResolvedValue('permissionDenied');
+  dependencies.downloads.saveToGallery.mockResolvedValue('permissionDenied');
   await pressButton('Save image');
 
   await pressButton('Open Settings');

@@ -3,7 +3,7 @@ import { CURRENT_TIME } from './current-time';
 import { createFakeCodeScanner } from './fake-code-scanner';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakePhotoStore } from './fake-photo-store';
-import { createFakeImageFiles } from './fake-image-files';
+import { createFakeDownloads } from './fake-downloads';
 
 /** In-memory implementations of `AppDependencies`, except `fetch`, which the fake API supplies. */
 export function createFakeDependencies({ token = null, isOnline = true, language = 'en' } = {}) {
@@ -26,7 +26,8 @@ export function createFakeDependencies({ token = null, isOnline = true, language
     crashReporter: createFakeCrashReporter(),
     haptics: { playConfirmation: jest.fn() },
     shareSheet: { openShareSheet: jest.fn(async () => 'chosen') },
-    imageFiles: createFakeImageFiles(),
+    downloads: createFakeDownloads(),
+    filePicker: { pickFile: jest.fn(async () => null) },
     photoPicker: { pickPhotos: jest.fn(async () => ({ status: 'cancelled' })) },
     photoStore: createFakePhotoStore(),
     billing: {

@@ -58,7 +58,12 @@ test("the receipt's creator corrects a mistyped name and phone", async () => {
     phone: '085 555 0147',
   });
 
-  expect(customer).toEqual({ id: receipt.customer.id, name: 'Elif', phone: '+353855550147' });
+  expect(customer).toEqual({
+    id: receipt.customer.id,
+    name: 'Elif',
+    phone: '+353855550147',
+    isErased: false,
+  });
 });
 
 test('another employee needs manageCustomers to correct the customer', async () => {

@@ -1,5 +1,7 @@
 import { RowGroup } from '../../ui/row-group';
 import { SubscriptionRow } from '../billing/subscription-row';
+import { ImportCustomersRow } from '../customer-import/import-customers-row';
+import { ExportRecordsRow } from '../exports/export-records-row';
 import { TeamRow } from '../team/team-row';
 import { ReceiptFooterRow } from './receipt-footer-row';
 
@@ -9,6 +11,8 @@ export function OwnerSection() {
       <SubscriptionRow />
       <TeamRow />
       <ReceiptFooterRow />
+      <ImportCustomersRow />
+      <ExportRecordsRow />
     </RowGroup>
   );
 }

@@ -10,6 +10,7 @@ import { LargeTitleHeader } from '../../ui/large-title-header';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SplitLayout } from '../../ui/split-layout';
+import { ImportButton } from '../customer-import/import-button';
 import { CUSTOMERS_QUERY_KEY } from '../receipts/receipt-cache';
 import { CustomerList } from './customer-list';
 import { useCustomerListQuery } from './customer-queries';
@@ -41,7 +42,7 @@ function CustomerDirectory() {
 
   const header = (
     <>
-      <LargeTitleHeader title={t`Customers`} />
+      <LargeTitleHeader title={t`Customers`} actions={<ImportButton />} />
       {!hasNoCustomers && (
         <SearchField
           label={t`Search customers`}

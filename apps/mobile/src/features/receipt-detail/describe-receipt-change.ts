@@ -38,6 +38,8 @@ export function describeReceiptChange(change: ReceiptChange, format: Format): st
     }
     case 'customerCorrected':
       return t`Name or phone corrected`;
+    case 'customerErased':
+      return t`Customer's details erased`;
     case 'customerReassigned':
       return t`Moved to another customer`;
     case 'photosAdded': {

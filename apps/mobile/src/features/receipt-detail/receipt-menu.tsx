@@ -12,13 +12,15 @@ import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useIsOffline } from '../../api/use-is-offline';
-import { useIsPremium, useMembership } from '../../session/membership-context';
+import { useIsOwner, useIsPremium, useMembership } from '../../session/membership-context';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
 import { showErrorToast } from '../../ui/toast';
 import { openPaywall } from '../billing/open-paywall';
+import { EraseCustomerSheet } from '../customer-erasure/erase-customer-sheet';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
 import { usePrintTags } from '../tags/tag-queries';
 
@@ -31,12 +33,14 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
   const { t } = useLingui();
   const router = useRouter();
   const { member } = useMembership();
+  const isOwner = useIsOwner();
   const isPremium = useIsPremium();
   const isOffline = useIsOffline();
   const changeStatus = useChangeReceiptStatus();
   const printTags = usePrintTags();
   const [isVisible, setIsVisible] = useState(false);
-  const { number: receiptNumber, status } = receipt;
+  const [isErasureVisible, setIsErasureVisible] = useState(false);
+  const { number: receiptNumber, status, customer } = receipt;
 
   const editRestriction = hasPermission(member, 'editReceipts')
     ? null
@@ -61,16 +65,17 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
         icon: Pencil,
         onPress: () => router.navigate(`/receipts/${receipt.id}/edit`),
       }),
-    restrictAction(correctionRestriction, {
-      label: t`Correct name or phone`,
-      icon: UserPen,
-      onPress: () => router.navigate(`/receipts/${receipt.id}/customer`),
-    }),
+    !customer.isErased &&
+      restrictAction(correctionRestriction, {
+        label: t`Correct name or phone`,
+        icon: UserPen,
+        onPress: () => router.navigate(`/receipts/${receipt.id}/customer`),
+      }),
     {
       label: t`View customer`,
       description: isPremium ? undefined : t`This needs Premium.`,
       icon: UserRound,
-      onPress: isPremium ? () => router.navigate(`/customers/${receipt.customer.id}`) : openPaywall,
+      onPress: isPremium ? () => router.navigate(`/customers/${customer.id}`) : openPaywall,
     },
     canChangeStatus(status, 'open') && {
       label: t`Reopen`,
@@ -86,6 +91,13 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
         destructive: true,
         onPress: onCancel,
       }),
+    isOwner &&
+      !customer.isErased && {
+        label: t`Erase customer`,
+        icon: UserX,
+        destructive: true,
+        onPress: () => setIsErasureVisible(true),
+      },
   ];
 
   return (
@@ -101,6 +113,11 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
         title={t`Receipt ${receiptNumber}`}
         actions={actions.filter((action) => action !== false)}
         onClose={() => setIsVisible(false)}
+      />
+      <EraseCustomerSheet
+        customer={customer}
+        visible={isErasureVisible}
+        onClose={() => setIsErasureVisible(false)}
       />
     </>
   );

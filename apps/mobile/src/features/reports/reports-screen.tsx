@@ -8,6 +8,7 @@ import { useToday } from '../../i18n/use-today';
 import { LargeTitleHeader } from '../../ui/large-title-header';
 import { Screen } from '../../ui/screen';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
+import { ExportButton } from '../exports/export-button';
 import { REPORTS_QUERY_KEY } from '../receipts/receipt-cache';
 import { RangeSelector, type RangeSelection } from './range-selector';
 import { ReportColumns } from './report-columns';
@@ -34,7 +35,7 @@ function ReportOverview() {
   return (
     <Screen fullWidth>
       <ScreenScrollView onRefresh={refetchReports} contentStyle={styles.content}>
-        <LargeTitleHeader title={t`Reports`} />
+        <LargeTitleHeader title={t`Reports`} actions={<ExportButton />} />
         <ReportColumns
           primary={<RangeSelector selection={selection} range={range} onChange={setSelection} />}
         />

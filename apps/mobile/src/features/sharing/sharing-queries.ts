@@ -33,13 +33,13 @@ export function useCustomerMessageQuery(receiptIds: string, kind: MessageKind) {
 /** `data` holds one local file URI per receipt. A new `revision` downloads the images again. */
 export function useReceiptImagesQuery(receipts: CustomerMessage['receipts']) {
   const { buildRequest } = useApi();
-  const { imageFiles } = useDependencies();
+  const { downloads } = useDependencies();
   return useQuery({
     queryKey: ['receiptImages', receipts],
     queryFn: () =>
       Promise.all(
         receipts.map(({ id: receiptId, number }) =>
-          imageFiles.downloadImage(
+          downloads.downloadFile(
             buildRequest(getReceiptImageEndpoint, { receiptId }),
             `receipt-${number}.png`,
           ),

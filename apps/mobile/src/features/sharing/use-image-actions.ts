@@ -6,7 +6,7 @@ import { showErrorToast, showSuccessToast } from '../../ui/toast';
 /** Hands downloaded images to the system, and shows a toast if that fails. */
 export function useImageActions() {
   const { t } = useLingui();
-  const { shareSheet, imageFiles, urlOpener } = useDependencies();
+  const { shareSheet, downloads, urlOpener } = useDependencies();
 
   /** Resolves to whether the user chose an app. */
   async function shareImages(imageUris: string[], message?: string): Promise<boolean> {
@@ -21,7 +21,7 @@ export function useImageActions() {
   async function saveImages(imageUris: string[]): Promise<void> {
     const imageCount = imageUris.length;
     try {
-      if ((await imageFiles.saveToGallery(imageUris)) === 'permissionDenied') {
+      if ((await downloads.saveToGallery(imageUris)) === 'permissionDenied') {
         showErrorToast(t`To save images, allow this app to add to your photos.`, {
           label: t`Open Settings`,
           onPress: () => void urlOpener.openAppSettings(),

@@ -29,12 +29,12 @@ export function useScannedReceiptQuery(token: string | null) {
 /** Opens the share sheet, which lists printer apps, with one tag per item of the receipts. */
 export function usePrintTags() {
   const { buildRequest, callEndpoint } = useApi();
-  const { imageFiles } = useDependencies();
+  const { downloads } = useDependencies();
   const { shareImages } = useImageActions();
 
   function downloadTags({ id: receiptId, number, items }: ReceiptSummary) {
     return items.map(({ id: itemId }, index) =>
-      imageFiles.downloadImage(
+      downloads.downloadFile(
         buildRequest(getTagImageEndpoint, { receiptId, itemId }),
         `tag-${number}-${index + 1}.png`,
       ),

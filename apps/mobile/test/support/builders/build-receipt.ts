@@ -3,7 +3,13 @@ import { CURRENT_TIME } from '../current-time';
 import { MEMBER_ID } from './build-account';
 
 export function buildCustomerContact(overrides = {}) {
-  return { id: randomUUID(), name: 'Maria Lopez', phone: '+12125550147', ...overrides };
+  return {
+    id: randomUUID(),
+    name: 'Maria Lopez',
+    phone: '+12125550147',
+    isErased: false,
+    ...overrides,
+  };
 }
 
 export function buildPhoto(overrides = {}) {

@@ -27,6 +27,8 @@ export interface ReceiptTables {
     notes: string | null;
     version: Generated<number>;
     isImported: Generated<boolean>;
+    importId: string | null;
+    isErased: Generated<boolean>;
     createdAt: Timestamp;
   };
   receipts: TenantKey & {

@@ -6,13 +6,13 @@ import { ACTIVE_STATUSES } from '@shoe-repair/domain/receipt-status';
 import type { MemberContext } from '../../http/context.ts';
 import { getReceiptPage } from '../receipts/get-receipt-page.ts';
 import { selectReceiptSummaries } from '../receipts/receipt-summary.ts';
-import { resolveCustomerId } from './resolve-customer-id.ts';
+import { getCustomer } from './get-customer.ts';
 
 export async function listCustomerReceipts(
   context: MemberContext,
   input: ParsedInput<typeof listCustomerReceiptsEndpoint>,
 ): Promise<Page<ReceiptSummary>> {
-  const customerId = await resolveCustomerId(context, { id: input.customerId });
+  const { id: customerId } = await getCustomer(context, input.customerId);
   const receipts = selectReceiptSummaries(context.transaction)
     .where('customerId', '=', customerId)
     .where('status', input.filter === 'active' ? 'in' : 'not in', ACTIVE_STATUSES);

@@ -7,6 +7,7 @@ import { normalizeSearchText } from '@shoe-repair/domain/search-text';
 import { z } from 'zod';
 import { createPage, parseCursor } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
+import { ERASED_SEARCH_NAME } from './erased-customer.ts';
 import { matchCustomer } from './match-customer.ts';
 import { selectCustomers } from './select-customers.ts';
 
@@ -23,6 +24,8 @@ export async function listCustomers(
   let pageIds = transaction
     .selectFrom('customers')
     .select('id')
+    // Equivalent to `not is_erased`, but on a column of the index.
+    .where('searchName', '<>', ERASED_SEARCH_NAME)
     .orderBy('searchName')
     .orderBy('id')
     .limit(limit + 1);

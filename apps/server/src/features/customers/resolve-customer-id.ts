@@ -1,31 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@shoe-repair/contract/api-error';
 import type { CustomerInput } from '@shoe-repair/contract/customers';
 import type { MemberContext } from '../../http/context.ts';
 import { findCustomerByPhone, requireValidPhone } from './customer-phone.ts';
+import { assertCustomerNotErased } from './erased-customer.ts';
 import { insertCustomer } from './insert-customer.ts';
 
 /**
  * Returns the id of the customer that `input` refers to, creating them if needed. A known phone
- * selects its customer and never renames them. To pass a phone, hold `lockBusiness`.
+ * selects its customer and never renames them. The caller holds `lockBusiness`.
  */
 export async function resolveCustomerId(
   context: MemberContext,
   input: CustomerInput,
 ): Promise<string> {
-  const { transaction, business } = context;
   if ('id' in input) {
-    await transaction
-      .selectFrom('customers')
-      .select('id')
-      .where('id', '=', input.id)
-      .executeTakeFirstOrThrow(
-        () => new ApiError('notFound', `customer ${input.id} does not exist`),
-      );
+    await assertCustomerNotErased(context, input.id);
     return input.id;
   }
 
-  const phone = requireValidPhone(input.phone, business.countryCode);
+  const phone = requireValidPhone(input.phone, context.business.countryCode);
   const existingCustomer = await findCustomerByPhone(context, phone);
   if (existingCustomer) {
     return existingCustomer.id;

@@ -7,7 +7,7 @@ type CustomerExpressionBuilder = ExpressionBuilder<Tables, 'customers'>;
 export function selectCustomers(transaction: DatabaseTransaction) {
   return transaction
     .selectFrom('customers')
-    .select(['id', 'name', 'phone', 'notes', 'version', 'createdAt'])
+    .select(['id', 'name', 'phone', 'notes', 'isErased', 'version', 'createdAt'])
     .select((customer) => [selectBalance(customer), selectReceiptCount(customer)]);
 }
 

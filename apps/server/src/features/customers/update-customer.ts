@@ -4,6 +4,7 @@ import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { MemberContext } from '../../http/context.ts';
 import { lockBusiness } from '../businesses/lock-business.ts';
 import { requireValidPhone } from './customer-phone.ts';
+import { assertCustomerNotErased } from './erased-customer.ts';
 import { getCustomer } from './get-customer.ts';
 import { hasSameContent } from './has-same-content.ts';
 import { updateCustomerContact } from './update-customer-contact.ts';
@@ -14,6 +15,7 @@ export async function updateCustomer(
 ): Promise<Customer> {
   const phone = requireValidPhone(content.phone, context.business.countryCode);
   await lockBusiness(context);
+  await assertCustomerNotErased(context, customerId);
   const customer = await getCustomer(context, customerId);
   if (hasSameContent(customer, { ...content, phone })) {
     return customer;

@@ -20,12 +20,16 @@ export function getBusinessDirectory(businessId: string): string {
   return `${BUSINESSES_DIRECTORY}/${businessId}`;
 }
 
+export function getReceiptDirectory(businessId: string, receiptId: string): string {
+  return `${getBusinessDirectory(businessId)}/receipts/${receiptId}`;
+}
+
 export function getPhotoPath(
   businessId: string,
   { receiptId, photoId }: PhotoKey,
   size: PhotoSize,
 ): string {
-  return `${getBusinessDirectory(businessId)}/receipts/${receiptId}/${photoId}${FILE_SUFFIX_BY_SIZE[size]}`;
+  return `${getReceiptDirectory(businessId, receiptId)}/${photoId}${FILE_SUFFIX_BY_SIZE[size]}`;
 }
 
 /** Returns `undefined` unless `storagePath` has ids where `getPhotoPath` puts them. */

@@ -5,6 +5,7 @@ import { canCorrectCustomer } from '@shoe-repair/domain/permissions';
 import { createPermissionError } from '../../http/access.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { lockBusiness } from '../businesses/lock-business.ts';
+import { assertCustomerNotErased } from '../customers/erased-customer.ts';
 import { resolveCustomerId } from '../customers/resolve-customer-id.ts';
 import { updateCustomerContact } from '../customers/update-customer-contact.ts';
 import { getReceipt } from './get-receipt.ts';
@@ -25,6 +26,7 @@ export async function correctReceiptCustomer(
   if (await isRepeatedRequest(context, request)) {
     return receipt;
   }
+  await assertCustomerNotErased(context, receipt.customer.id);
 
   if ('id' in input.customer) {
     const customerId = await resolveCustomerId(context, input.customer);

@@ -26,7 +26,7 @@ export async function getReceipt(
   return addBalance(row);
 }
 
-function selectPayments(receipt: ReceiptExpressionBuilder) {
+export function selectPayments(receipt: ReceiptExpressionBuilder) {
   return jsonArrayFrom(
     receipt
       .selectFrom('payments')

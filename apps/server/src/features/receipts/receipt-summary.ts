@@ -41,7 +41,7 @@ export function selectCustomer(receipt: ReceiptExpressionBuilder) {
   return jsonObjectFrom(
     receipt
       .selectFrom('customers')
-      .select(['customers.id', 'customers.name', 'customers.phone'])
+      .select(['customers.id', 'customers.name', 'customers.phone', 'customers.isErased'])
       .whereRef('customers.id', '=', 'receipts.customerId'),
   ).as('customer');
 }

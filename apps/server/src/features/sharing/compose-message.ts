@@ -22,8 +22,9 @@ export function composeMessage(business: Business, content: MessageContent): str
   const format = createBusinessFormat(business);
   const { receipts } = content;
   const isBatch = receipts.length > 1;
+  const hasCustomerName = !receipts.some((receipt) => receipt.customer.isErased);
   const paragraphs = [
-    composeGreeting(format, content),
+    hasCustomerName && composeGreeting(format, content),
     ...receipts.map((receipt) => composeReceiptParagraph(format, receipt)),
     isBatch && describeBatchBalance(format, receipts),
     composeSignature(format, business),

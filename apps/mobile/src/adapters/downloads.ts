@@ -4,24 +4,32 @@ import { randomUUID } from 'expo-crypto';
 import { Asset, MediaLibrary } from 'expo-media-library';
 import BlobUtil from 'react-native-blob-util';
 
-const DOWNLOAD_TIMEOUT_MILLISECONDS = 20_000;
+const DEFAULT_TIMEOUT_MILLISECONDS = 20_000;
 
 /** The FileProvider of react-native-share exposes the cache directory, not the files directory. */
-const IMAGE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared-images`;
+const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
-/** Local copies of the images that the server renders. */
-export interface ImageFiles {
+/** Local copies of the images and workbooks that the server generates. */
+export interface Downloads {
   /** Resolves to the URI of a new file named `fileName`. Rejects with an `ApiError`. */
-  downloadImage: (request: ApiRequest, fileName: string) => Promise<string>;
+  downloadFile: (
+    request: ApiRequest,
+    fileName: string,
+    timeoutMilliseconds?: number,
+  ) => Promise<string>;
   saveToGallery: (imageUris: string[]) => Promise<'saved' | 'permissionDenied'>;
   deleteDownloads: () => Promise<void>;
 }
 
-export const nativeImageFiles: ImageFiles = {
-  async downloadImage({ url, headers }, fileName) {
+export const nativeDownloads: Downloads = {
+  async downloadFile(
+    { url, headers },
+    fileName,
+    timeoutMilliseconds = DEFAULT_TIMEOUT_MILLISECONDS,
+  ) {
     // A new directory keeps a download from replacing a file that another app is reading.
-    const path = `${IMAGE_DIRECTORY}/${randomUUID()}/${fileName}`;
-    const response = await BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MILLISECONDS })
+    const path = `${DOWNLOAD_DIRECTORY}/${randomUUID()}/${fileName}`;
+    const response = await BlobUtil.config({ path, timeout: timeoutMilliseconds })
       .fetch('GET', url, headers)
       .catch((cause: unknown) => {
         throw new ApiError('networkUnavailable', `download of ${fileName} failed`, { cause });
@@ -46,8 +54,8 @@ export const nativeImageFiles: ImageFiles = {
   },
 
   async deleteDownloads() {
-    if (await BlobUtil.fs.exists(IMAGE_DIRECTORY)) {
-      await BlobUtil.fs.unlink(IMAGE_DIRECTORY);
+    if (await BlobUtil.fs.exists(DOWNLOAD_DIRECTORY)) {
+      await BlobUtil.fs.unlink(DOWNLOAD_DIRECTORY);
     }
   },
 };

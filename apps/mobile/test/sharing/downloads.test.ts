@@ -1,6 +1,6 @@
 import { Asset, MediaLibrary } from 'expo-media-library';
 import BlobUtil from 'react-native-blob-util';
-import { nativeImageFiles } from '../../src/adapters/image-files';
+import { nativeDownloads } from '../../src/adapters/downloads';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'download-id' }));
 jest.mock('expo-media-library', () => ({
@@ -21,15 +21,15 @@ function respondWithStatus(status) {
 test('downloads into the cache directory', async () => {
   respondWithStatus(200);
 
-  const imageUri = await nativeImageFiles.downloadImage(REQUEST, 'receipt-7.png');
+  const imageUri = await nativeDownloads.downloadFile(REQUEST, 'receipt-7.png');
 
-  expect(imageUri).toBe('file:///cache/shared-images/download-id/receipt-7.png');
+  expect(imageUri).toBe('file:///cache/downloads/download-id/receipt-7.png');
 });
 
 test('rejects an error response, which blob-util resolves like any other', async () => {
   respondWithStatus(500);
 
-  await expect(nativeImageFiles.downloadImage(REQUEST, 'receipt-7.png')).rejects.toMatchObject({
+  await expect(nativeDownloads.downloadFile(REQUEST, 'receipt-7.png')).rejects.toMatchObject({
     code: 'invalidResponse',
   });
 });
@@ -37,7 +37,7 @@ test('rejects an error response, which blob-util resolves like any other', async
 test('reports a failed connection as networkUnavailable', async () => {
   BlobUtil.config.mockReturnValue({ fetch: () => Promise.reject(new Error('timed out')) });
 
-  await expect(nativeImageFiles.downloadImage(REQUEST, 'receipt-7.png')).rejects.toMatchObject({
+  await expect(nativeDownloads.downloadFile(REQUEST, 'receipt-7.png')).rejects.toMatchObject({
     code: 'networkUnavailable',
   });
 });
@@ -45,7 +45,7 @@ test('reports a failed connection as networkUnavailable', async () => {
 test('saves every image to the gallery', async () => {
   MediaLibrary.requestPermissions.mockResolvedValue({ granted: true });
 
-  await nativeImageFiles.saveToGallery(['file:///a.png', 'file:///b.png']);
+  await nativeDownloads.saveToGallery(['file:///a.png', 'file:///b.png']);
 
   expect(Asset.create.mock.calls).toEqual([['file:///a.png'], ['file:///b.png']]);
 });
@@ -53,5 +53,5 @@ test('saves every image to the gallery', async () => {
 test('reports a refused gallery permission', async () => {
   MediaLibrary.requestPermissions.mockResolvedValue({ granted: false });
 
-  expect(await nativeImageFiles.saveToGallery(['file:///a.png'])).toBe('permissionDenied');
+  expect(await nativeDownloads.saveToGallery(['file:///a.png'])).toBe('permissionDenied');
 });

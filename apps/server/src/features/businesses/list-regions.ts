@@ -4,7 +4,18 @@ import type { Language } from '@shoe-repair/domain/language';
 import { isCurrency } from '@shoe-repair/domain/money';
 import { COUNTRY_CODES } from '@shoe-repair/domain/phone-number';
 
-export function listRegions(language: Language): EndpointOutput<typeof listRegionsEndpoint> {
+type Regions = EndpointOutput<typeof listRegionsEndpoint>;
+
+/** Reading the time zones of every country blocks the event loop for tens of milliseconds. */
+const regionsCache = new Map<Language, Regions>();
+
+export function listRegions(language: Language): Regions {
+  const regions = regionsCache.get(language) ?? buildRegions(language);
+  regionsCache.set(language, regions);
+  return regions;
+}
+
+function buildRegions(language: Language): Regions {
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
   const countries = COUNTRY_CODES.map((code) => ({

@@ -13,6 +13,7 @@ const rowErrorCodeSchema = z.enum([
   'roundedPhone',
   'ambiguousPhone',
   'extraCells',
+  'footerRow',
 ]);
 export type RowErrorCode = z.output<typeof rowErrorCodeSchema>;
 

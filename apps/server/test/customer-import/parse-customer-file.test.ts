@@ -108,6 +108,8 @@ test.each([
   ['nameTooLong', `${'a'.repeat(81)};;`],
   ['notesTooLong', `Ece;;${'a'.repeat(2_001)}`],
   ['roundedPhone', 'Ece;4,91766E+12;'],
+  ['footerRow', 'Total:;;'],
+  ['footerRow', '-----;;'],
   ['extraCells', `Öztürk;Ece;${PHONE};Leather soles`],
 ])('rejects a row as %s', async (code, row) => {
   const { rejectedRows } = await parseFile(`Name;Phone;Notes\n${row}`);

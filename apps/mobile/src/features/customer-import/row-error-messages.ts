@@ -11,4 +11,5 @@ export const ROW_ERROR_MESSAGES: Record<RowErrorCode, MessageDescriptor> = {
   roundedPhone: msg`The spreadsheet rounded this number. Format the column as text and type it again.`,
   ambiguousPhone: msg`This number could be local or foreign. Add + and the country code.`,
   extraCells: msg`The row has more cells than there are columns.`,
+  footerRow: msg`This row does not look like a customer.`,
 };

@@ -38,7 +38,9 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
         ) : (
           <Button variant="secondary" {...shareButtonProps} />
         )}
-        {canReworkReceipt(receipt.status) && <ReworkButton receipt={receipt} />}
+        {canReworkReceipt(receipt.status) && !receipt.customer.isErased && (
+          <ReworkButton receipt={receipt} />
+        )}
         {receipt.status === 'open' && (
           <>
             <Button variant="secondary" label={t`Hand over`} onPress={onHandOver} />

@@ -7,6 +7,7 @@ import type {
 import { nameSchema, notesSchema } from '@shoe-repair/contract/field-schemas';
 import { parsePhoneCell, type PhoneCellOptions } from '@shoe-repair/domain/phone-cell';
 import type { z } from 'zod';
+import { isFooterLabel } from './is-footer-label.ts';
 import { joinNameParts } from './join-name-parts.ts';
 import { getRowValues, type SheetRow } from './sheet-row.ts';
 import { truncateCell } from './truncate-cell.ts';
@@ -45,6 +46,9 @@ export function parseCustomerRow(
   const phoneResult = parsePhoneCell(phoneText, options);
   if ('errorCode' in phoneResult) {
     return rejectRow(phoneResult.errorCode);
+  }
+  if (phoneResult.phone === null && isFooterLabel(name.data)) {
+    return rejectRow('footerRow');
   }
   const notes = notesSchema.safeParse(getRowValues(row, mapping.notes).join('\n'));
   if (!notes.success) {

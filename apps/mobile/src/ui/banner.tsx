@@ -7,6 +7,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { TONES, type Tone } from './tones';
+import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
 
 interface BannerProps {
   /** A short sentence set in semibold before `message`. */
@@ -21,9 +22,11 @@ interface BannerProps {
 export function Banner({ title, message, tone = 'info', icon, action, style }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'warning' || tone === 'danger';
+  useVoiceOverAnnouncement(isAlert ? (title ?? message) : null);
   return (
     <View
-      role={tone === 'warning' || tone === 'danger' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >

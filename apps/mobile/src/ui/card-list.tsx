@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Divider } from './divider';
 import { FLOATING_ACTION_INSET } from './floating-action-button';
+import { KeyboardSpacer } from './keyboard-spacer';
 import { ScreenContext } from './screen-context';
 import { Surface } from './surface';
 import { RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
@@ -75,15 +76,17 @@ export function CardList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      automaticallyAdjustKeyboardInsets
       ListHeaderComponent={
         header ? <ListSection style={styles.header}>{header}</ListSection> : null
       }
       ListEmptyComponent={<ListSection>{empty}</ListSection>}
       ListFooterComponent={
-        <ListSection style={[Boolean(footer) && styles.footer, { paddingBottom }]}>
-          {footer}
-        </ListSection>
+        <>
+          <ListSection style={[Boolean(footer) && styles.footer, { paddingBottom }]}>
+            {footer}
+          </ListSection>
+          <KeyboardSpacer />
+        </>
       }
       style={styles.list}
     />

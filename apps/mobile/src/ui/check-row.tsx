@@ -33,6 +33,11 @@ export function CheckRow({
   disabled,
 }: CheckRowProps) {
   const styles = useStyles();
+  const valueText = value !== undefined && (
+    <Text variant="small" color="textMuted" tabular>
+      {value}
+    </Text>
+  );
   return (
     <View style={[rowStyles.container, disabled && rowStyles.disabled]}>
       <Pressable
@@ -45,12 +50,12 @@ export function CheckRow({
         <View style={[styles.indicator, checked && styles.checkedIndicator]}>
           {checked && <Icon icon={Check} size={16} color="onPrimary" />}
         </View>
-        <RowText title={title} subtitle={subtitle} weight={checked ? 'semibold' : 'regular'} />
-        {value !== undefined && (
-          <Text variant="small" color="textMuted" tabular>
-            {value}
-          </Text>
-        )}
+        <RowText
+          title={title}
+          subtitle={subtitle}
+          weight={checked ? 'semibold' : 'regular'}
+          value={valueText}
+        />
       </Pressable>
       {Boolean(trailing) && <View style={rowStyles.trailing}>{trailing}</View>}
     </View>

@@ -4,12 +4,14 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { FieldErrorContext } from './field-error-context';
 import { Text } from './text';
 import { SPACING } from './tokens';
+import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
 
 /** Renders nothing without a `message`. An enclosing `FormScrollView` scrolls to the first one. */
 export function FieldError({ message }: { message?: string | null }) {
   const registerErrorView = use(FieldErrorContext);
   const viewRef = useRef<ViewInstance>(null);
   const hasMessage = Boolean(message);
+  useVoiceOverAnnouncement(message);
 
   useEffect(() => {
     const view = viewRef.current;

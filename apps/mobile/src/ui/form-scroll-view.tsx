@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FieldErrorContext } from './field-error-context';
 import { ScreenContext } from './screen-context';
+import { useCanPinFooter } from './use-can-pin-footer';
 import { useContentStyle } from './use-content-style';
 import { useScrollToError } from './use-scroll-to-error';
 
@@ -26,12 +27,13 @@ export function FormScrollView({
   children,
 }: FormScrollViewProps) {
   const { footerHeight } = use(ScreenContext);
+  const pinnedFooterHeight = useCanPinFooter() ? footerHeight : 0;
   const baseContentStyle = useContentStyle();
   const { scrollViewRef, contentRef, registerErrorView } = useScrollToError(submitCount);
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + caretClearance}
+      bottomOffset={pinnedFooterHeight + caretClearance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.container}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import {
@@ -53,6 +54,7 @@ export function Input({
   onBlur,
   ...inputProps
 }: InputProps) {
+  const { t } = useLingui();
   const { colors } = useTheme();
   const isRtl = useIsRtl();
   // On iOS, `lineHeight` moves the text of a single-line input off center.
@@ -67,6 +69,9 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
+        // An iOS number pad has no return key, so this label adds one above it.
+        inputAccessoryViewButtonLabel={t`Done`}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -2,7 +2,7 @@ import type { ColorName } from '@shoe-repair/domain/color-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { IconCircle } from './icon-circle';
@@ -41,21 +41,20 @@ export function ListRow({
   destructive = false,
   disabled = false,
 }: ListRowProps) {
+  const valueText = value !== undefined && (
+    <Text weight={valueColor === 'textMuted' ? 'regular' : 'semibold'} color={valueColor} tabular>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={destructive ? 'danger' : 'neutral'} /> : leading}
-      <RowText title={title} subtitle={subtitle} color={destructive ? 'danger' : 'text'} />
-      {value !== undefined && (
-        <Text
-          weight={valueColor === 'textMuted' ? 'regular' : 'semibold'}
-          color={valueColor}
-          align="end"
-          tabular
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        color={destructive ? 'danger' : 'text'}
+        value={valueText}
+      />
       {chevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </>
   );
@@ -66,13 +65,11 @@ export function ListRow({
           {content}
         </Pressable>
       ) : (
-        <View style={rowStyles.content}>{content}</View>
+        <View accessible style={rowStyles.content}>
+          {content}
+        </View>
       )}
       {Boolean(trailing) && <View style={rowStyles.trailing}>{trailing}</View>}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '55%' },
-});

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { ScreenContext } from './screen-context';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from './tokens';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -34,6 +34,7 @@ export function ScreenHeader({ title, center, onBack, onClose, actions }: Screen
             weight="semibold"
             align={hasNavigationButton ? 'center' : 'start'}
             numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >
             {title}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from './tokens';
+import { useCanPinFooter } from './use-can-pin-footer';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 export interface SheetContentProps {
   /**
@@ -9,27 +11,32 @@ export interface SheetContentProps {
    * `fill` takes the full height and leaves scrolling to `children`.
    */
   layout?: 'padded' | 'rows' | 'fill';
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Stays below the scrolling content and above the keyboard, if the window has room for it. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 export function SheetContent({ layout = 'padded', footer, children }: SheetContentProps) {
+  const { scrollViewRef, scrollToFocusedInput } = useScrollToFocusedInput();
+  const isFooterPinned = useCanPinFooter() || layout === 'fill';
+  const footerView = Boolean(footer) && <View style={styles.footer}>{footer}</View>;
   return (
     <>
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollViewRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          onLayout={scrollToFocusedInput}
           style={styles.scrollView}
-          contentContainerStyle={layout === 'padded' && styles.padded}
         >
-          {children}
+          <View style={layout === 'padded' && styles.padded}>{children}</View>
+          {!isFooterPinned && footerView}
         </ScrollView>
       )}
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {isFooterPinned && footerView}
     </>
   );
 }

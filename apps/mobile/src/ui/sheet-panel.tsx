@@ -9,7 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Surface } from './surface';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+import { useAndroidSheetKeyboard } from './use-android-sheet-keyboard';
 import { useSheetAnimation } from './use-sheet-animation';
 import { useWindowSizeClass } from './use-window-size-class';
 
@@ -30,6 +31,7 @@ export function SheetPanel({ open, title, fullHeight, onClose, children }: Sheet
   const isCentered = useWindowSizeClass() === 'tablet';
   const bottomInset = isCentered ? 0 : insets.bottom;
   const { dragGesture, fadeStyle, slideStyle, measurePanel } = useSheetAnimation(open, onClose);
+  useAndroidSheetKeyboard();
   return (
     // On Android a modal is a separate window, outside the app's gesture root.
     <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
@@ -61,7 +63,11 @@ export function SheetPanel({ open, title, fullHeight, onClose, children }: Sheet
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 {title !== undefined && (
-                  <Text role="heading" variant="heading">
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                  >
                     {title}
                   </Text>
                 )}

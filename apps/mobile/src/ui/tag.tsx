@@ -2,11 +2,12 @@ import { Text, useWindowDimensions, View, type StyleProp, type ViewStyle } from 
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { createThemedStyles, useTheme } from './theme';
-import { MAX_FONT_SCALE } from './tokens';
 import { INTER_FAMILIES } from './typography';
 import { useIsRtl } from './use-interface-language';
 
 const HEIGHTS = { small: 21, medium: 26, large: 32, xlarge: 40 };
+/** With large text, a taller tag of an invite code would be wider than a phone. */
+const MAX_HEIGHT = 44;
 
 // Dimensions in view box units. The label's box overlaps the head by CORNER_RADIUS.
 const VIEW_BOX_HEIGHT = 32;
@@ -29,7 +30,7 @@ export function Tag({ label, size = 'small', style }: TagProps) {
   const styles = useStyles();
   const isRtl = useIsRtl();
   const { fontScale } = useWindowDimensions();
-  const height = Math.round(HEIGHTS[size] * Math.min(fontScale, MAX_FONT_SCALE));
+  const height = Math.min(Math.round(HEIGHTS[size] * fontScale), MAX_HEIGHT);
   const scale = height / VIEW_BOX_HEIGHT;
   const radius = CORNER_RADIUS * scale;
   const overlap = isRtl ? { marginEnd: -radius } : { marginStart: -radius };

@@ -2,8 +2,7 @@ import type { ColorName } from '@shoe-repair/domain/color-tokens';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
-import { MAX_FONT_SCALE } from './tokens';
-import { useFontStyle, type FontWeight, type TextVariant } from './typography';
+import { MAX_FONT_SCALES, useFontStyle, type FontWeight, type TextVariant } from './typography';
 import { useIsRtl } from './use-interface-language';
 
 // Android ignores the `writingDirection` style, whereas Unicode isolates work on every platform.
@@ -37,7 +36,7 @@ export function Text({
   const isIsolated = useIsRtl() && ltr;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[fontStyle, { color: colors[color] }, styles[align], tabular && styles.tabular, style]}
     >

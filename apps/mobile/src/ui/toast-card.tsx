@@ -7,7 +7,14 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import type { ToastAction, ToastType } from './toast';
-import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  FLOATING_SHADOW,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from './tokens';
 
 const TOAST_ICONS = {
   success: { icon: CircleCheck, color: 'success' },
@@ -37,7 +44,12 @@ export function ToastCard({ type, message, action, onHide }: ToastCardProps) {
       </Text>
       {action && (
         <Pressable onPress={runAction} style={styles.action}>
-          <Text variant="small" weight="semibold">
+          <Text
+            variant="small"
+            weight="semibold"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Pressable>
@@ -64,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   message: { flexShrink: 1, paddingVertical: SPACING.xs },
   action: {
     justifyContent: 'center',
+    maxWidth: '40%',
     minHeight: MIN_TOUCH_SIZE,
     marginEnd: -SPACING.sm,
     paddingHorizontal: SPACING.md,

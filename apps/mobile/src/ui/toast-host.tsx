@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -26,10 +27,19 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) => renderToast('error', params),
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Mount as the last child of the app's root and of each native modal, which covers the root. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
   // A toast outlives the modal that it was shown in.
   useEffect(() => restoreActiveToast, []);
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={insets.top + SPACING.sm}
+    />
+  );
 }

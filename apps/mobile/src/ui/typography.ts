@@ -2,6 +2,7 @@ import type { Language } from '@shoe-repair/domain/language';
 import type { TextStyle } from 'react-native';
 
 import type { FONTS } from './fonts';
+import { MAX_FONT_SCALE } from './tokens';
 import { useInterfaceLanguage } from './use-interface-language';
 
 const TEXT_VARIANTS = {
@@ -12,6 +13,19 @@ const TEXT_VARIANTS = {
   small: { fontSize: 14, lineHeight: 20, letterSpacing: -0.12, weight: 'regular' },
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: -0.05, weight: 'regular' },
 } as const;
+
+/** As in the system's own styles, large text grows less, so that a word still fits on one line. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.35,
+  heading: 1.7,
+  body: MAX_FONT_SCALE,
+  small: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+};
+
+/** Unlike a browser, iOS and Android clip the marks and descenders that exceed `lineHeight`. */
+const ARABIC_MIN_LINE_HEIGHT_RATIO = 1.45;
 
 export const INTER_FAMILIES = {
   regular: 'Inter_400Regular',
@@ -33,7 +47,13 @@ export function useFontStyle(variant: TextVariant, weight?: FontWeight): TextSty
   const { fontSize, lineHeight, letterSpacing, weight: defaultWeight } = TEXT_VARIANTS[variant];
   const resolvedWeight = weight ?? defaultWeight;
   if (SYSTEM_FONT_LANGUAGES.includes(language)) {
-    return { fontSize, lineHeight, fontWeight: SYSTEM_WEIGHTS[resolvedWeight] };
+    const minLineHeight =
+      language === 'ar' ? Math.round(fontSize * ARABIC_MIN_LINE_HEIGHT_RATIO) : 0;
+    return {
+      fontSize,
+      lineHeight: Math.max(lineHeight, minLineHeight),
+      fontWeight: SYSTEM_WEIGHTS[resolvedWeight],
+    };
   }
   return { fontSize, lineHeight, letterSpacing, fontFamily: INTER_FAMILIES[resolvedWeight] };
 }

@@ -6,8 +6,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SHEET_EXIT_DURATION_MS } from './use-sheet-presentation';
 
+export const SHEET_ENTER_DURATION_MS = 280;
+
 // `withTiming` skips to its end value when the system's reduced motion setting is on.
-const ENTER_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const ENTER_TIMING = { duration: SHEET_ENTER_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const EXIT_TIMING = { duration: SHEET_EXIT_DURATION_MS, easing: Easing.linear };
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Announces each new `message` on iOS, which ignores `aria-live` and the `alert` role. */
+export function useVoiceOverAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (Platform.OS === 'ios' && message) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+}

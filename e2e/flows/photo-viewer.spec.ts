@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openPhotoViewer } from '../support/open-photo-viewer.ts';
+import { pinchOutward } from '../support/pinch-outward.ts';
 import { test } from '../support/test.ts';
 
 const CENTER = { x: 195, y: 400 };
@@ -9,21 +10,6 @@ async function dragHorizontally(page, distance) {
   await page.mouse.down();
   await page.mouse.move(CENTER.x + distance / 2, CENTER.y, { steps: 10 });
   await page.mouse.up();
-}
-
-/** Playwright has no multi-touch API, so the touches go through the DevTools protocol. */
-async function pinchOutward(page) {
-  const session = await page.context().newCDPSession(page);
-  const sendTouches = (type, offsets) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: offsets.map((offset, id) => ({ id, x: CENTER.x + offset, y: CENTER.y })),
-    });
-  await sendTouches('touchStart', [-30, 30]);
-  for (const offset of [45, 60, 90, 120, 150]) {
-    await sendTouches('touchMove', [-offset, offset]);
-  }
-  await sendTouches('touchEnd', []);
 }
 
 async function getFirstPhotoBounds(page) {
@@ -48,7 +34,7 @@ test('zooms in on a double tap', async ({ page }) => {
 });
 
 test('zooms in on a pinch', async ({ page }) => {
-  await pinchOutward(page);
+  await pinchOutward(page, CENTER);
 
   await expect.poll(async () => (await getFirstPhotoBounds(page)).width).toBeGreaterThan(600);
 });

@@ -14,6 +14,7 @@ import {
   idSchema,
   notesSchema,
 } from './field-schemas.ts';
+import { annotationListSchema } from './photo-annotation.ts';
 import { isItemIdentified, isPickupDateValid } from '@shoe-repair/domain/receipt-rules';
 
 const itemInputSchema = z.object({
@@ -26,6 +27,8 @@ const itemInputSchema = z.object({
   description: createOptionalTextSchema(descriptionSchema),
   /** Declares the item's photos in order. Their bytes are uploaded afterwards. */
   photoIds: z.array(idSchema).max(MAX_PHOTOS_PER_ITEM).default([]),
+  /** Looked up for each of `photoIds`. A photo without an entry keeps its stored annotations. */
+  photoAnnotations: z.record(idSchema, annotationListSchema).optional(),
 });
 export type ItemInput = z.output<typeof itemInputSchema>;
 

@@ -40,6 +40,12 @@ const receiptChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('photosAdded'), photoCount: z.int() }),
   z.object({ type: z.literal('photoRemoved') }),
   z.object({
+    type: z.literal('photosAnnotated'),
+    addedCount: z.int(),
+    changedCount: z.int(),
+    removedCount: z.int(),
+  }),
+  z.object({
     type: z.literal('messageOpened'),
     kind: messageKindSchema,
     channel: messageChannelSchema,

@@ -4,6 +4,7 @@ import { RECEIPT_STATUSES } from '@shoe-repair/domain/receipt-status';
 import { z } from 'zod';
 import { customerContactSchema } from './customers.ts';
 import { amountSchema, calendarDateSchema, idSchema, timestampSchema } from './field-schemas.ts';
+import { photoAnnotationSchema } from './photo-annotation.ts';
 import { messageChannelSchema, receiptEventSchema } from './receipt-event.ts';
 
 const photoSchema = z.object({
@@ -13,6 +14,7 @@ const photoSchema = z.object({
   isUploaded: z.boolean(),
   width: z.int().nullable(),
   height: z.int().nullable(),
+  annotations: z.array(photoAnnotationSchema),
 });
 export type Photo = z.output<typeof photoSchema>;
 

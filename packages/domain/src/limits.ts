@@ -2,6 +2,8 @@ export const MAX_JSON_BODY_BYTES = 256 * 1024;
 export const MAX_ITEMS_PER_RECEIPT = 50;
 export const MAX_SERVICES_PER_ITEM = 20;
 export const MAX_PHOTOS_PER_ITEM = 8;
+/** Keeps every annotation's number to one digit. */
+export const MAX_ANNOTATIONS_PER_PHOTO = 9;
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_EMAIL_LENGTH = 254;

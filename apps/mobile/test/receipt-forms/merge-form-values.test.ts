@@ -1,7 +1,15 @@
 import { mergeFormValues } from '../../src/features/receipt-form/merge-form-values';
 
 function buildItemValues(id, overrides = {}) {
-  return { id, services: [], description: '', price: null, photoIds: [], ...overrides };
+  return {
+    id,
+    services: [],
+    description: '',
+    price: null,
+    photoIds: [],
+    photoAnnotations: {},
+    ...overrides,
+  };
 }
 
 function mergeItems(base, edited, latest) {

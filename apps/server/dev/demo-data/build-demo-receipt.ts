@@ -87,6 +87,11 @@ function buildItem(
     random.pickElement(article.serviceKeys),
     random.pickElement(article.serviceKeys),
   ];
+  const photoIds = Array.from({ length: random.pickElement([1, 1, 2, 3]) }, () => randomUUID());
+  const annotations = (article.annotations ?? []).map((fields) => ({
+    id: randomUUID(),
+    ...fields,
+  }));
   return {
     id: randomUUID(),
     article,
@@ -94,6 +99,7 @@ function buildItem(
     services: services
       .filter((service) => serviceKeys.some((key) => key === service.builtInKey))
       .map((service) => ({ serviceId: service.id, price: service.listPrice })),
-    photoIds: Array.from({ length: random.pickElement([1, 1, 2, 3]) }, () => randomUUID()),
+    photoIds,
+    photoAnnotations: Object.fromEntries(photoIds.slice(0, 1).map((id) => [id, annotations])),
   };
 }

@@ -1,3 +1,4 @@
+import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
 import type { BuiltInServiceKey } from '../../src/features/catalog/built-in-services.ts';
 
 export interface DemoArticle {
@@ -7,6 +8,8 @@ export interface DemoArticle {
   description: string;
   serviceKeys: BuiltInServiceKey[];
   notes: string;
+  /** Positioned on the article's first photo. */
+  annotations?: Omit<PhotoAnnotation, 'id'>[];
 }
 
 export const DEMO_LIST_PRICES: Record<BuiltInServiceKey, number> = {
@@ -25,6 +28,10 @@ export const DEMO_ARTICLES: DemoArticle[] = [
     description: 'Brown derbies',
     serviceKeys: ['halfSole', 'heelReplacement', 'soleReplacement'],
     notes: 'Scuff on the left toe at drop-off.',
+    annotations: [
+      { kind: 'scuff', x: 0.74, y: 0.7 },
+      { kind: 'worn', x: 0.25, y: 0.78 },
+    ],
   },
   {
     illustration: 'running-shoe',
@@ -67,6 +74,7 @@ export const DEMO_ARTICLES: DemoArticle[] = [
     description: 'Ballet flats',
     serviceKeys: ['halfSole', 'steamCleaning'],
     notes: 'Water stain on the right shoe.',
+    annotations: [{ kind: 'stain', x: 0.71, y: 0.75 }],
   },
 ];
 

@@ -132,3 +132,15 @@ test('prints the status of each item if they differ', async () => {
     /1042-1 Picked up .*1042-2 Ready for pickup .*1042-3 In the workshop/,
   );
 });
+
+test('prints a numbered legend for an annotated photo', async () => {
+  const annotations = [
+    { kind: 'stain', x: 0.5, y: 0.7 },
+    { kind: 'other', x: 0.5, y: 0.9 },
+  ];
+  const photos = [{ id: 'photo', isUploaded: true, width: 800, height: 800, annotations }];
+
+  const lines = await readReceiptLines({ items: [{ ...ITEM, photos }] });
+
+  expect(lines.join('\n')).toContain('Condition at drop-off\n1 Stain\n2 Other damage');
+});

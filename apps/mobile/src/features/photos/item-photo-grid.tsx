@@ -8,6 +8,7 @@ import { useHasPermission } from '../../session/membership-context';
 import { Button } from '../../ui/button';
 import { SPACING } from '../../ui/tokens';
 import { AddPhotoTile } from './add-photo-tile';
+import { useReceiptAnnotationSession } from './annotations/use-receipt-annotation-session';
 import { usePhotoQueue } from './photo-queue-context';
 import { PhotoTile } from './photo-tile';
 import { RemovePhotoConfirmation } from './remove-photo-confirmation';
@@ -30,6 +31,7 @@ export function ItemPhotoGrid({ receiptId, item }: ItemPhotoGridProps) {
   const canRemoveUploaded = useHasPermission('editReceipts');
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
+  const { session, startSession } = useReceiptAnnotationSession(receiptId, viewedPhotoId);
   const { openPicker, pickerSheets } = usePhotoPicker(photos.length, (uris) =>
     photoQueue.appendItemPhotos(receiptId, item.id, photoQueue.addPhotos(uris)),
   );
@@ -73,6 +75,8 @@ export function ItemPhotoGrid({ receiptId, item }: ItemPhotoGridProps) {
         onPhotoIdChange={viewPhoto}
         canRemoveUploaded={canRemoveUploaded}
         onRemove={setPhotoIdToRemove}
+        onAnnotate={startSession}
+        annotationSession={session}
         footer={
           photoIdToRemove && (
             <RemovePhotoConfirmation

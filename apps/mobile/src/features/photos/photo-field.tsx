@@ -1,8 +1,10 @@
 import type { Photo } from '@shoe-repair/contract/receipt';
+import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../ui/tokens';
 import { AddPhotoTile } from './add-photo-tile';
+import { useFormAnnotationSession } from './annotations/use-form-annotation-session';
 import { usePhotoQueue } from './photo-queue-context';
 import { PhotoTile } from './photo-tile';
 import { TileGrid } from './tile-grid';
@@ -14,6 +16,9 @@ interface PhotoFieldProps {
   /** Photo ids in order. After saving them, pass the result to the queue's `attachPhotos`. */
   value: string[];
   onChange: (photoIds: string[]) => void;
+  /** Keyed by photo id. */
+  photoAnnotations: Record<string, PhotoAnnotation[]>;
+  onAnnotationsChange: (photoId: string, annotations: PhotoAnnotation[]) => void;
   receiptId: string;
   /** The photos that the server has for this receipt or draft. */
   savedPhotos?: Pick<Photo, 'id' | 'isUploaded'>[];
@@ -26,6 +31,8 @@ interface PhotoFieldProps {
 export function PhotoField({
   value,
   onChange,
+  photoAnnotations,
+  onAnnotationsChange,
   receiptId,
   savedPhotos = [],
   layout = 'strip',
@@ -35,11 +42,17 @@ export function PhotoField({
   const { addPhotos, removePhoto } = usePhotoIdEditor(value, onChange);
   const { openPicker, pickerSheets } = usePhotoPicker(value.length, addPhotos);
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
+  const { session, startSession } = useFormAnnotationSession(
+    viewedPhotoId,
+    photoAnnotations,
+    onAnnotationsChange,
+  );
 
   const photos = value.map((id) => ({
     id,
     receiptId,
     isUploaded: savedPhotos.some((photo) => photo.id === id && photo.isUploaded),
+    annotations: photoAnnotations[id] ?? [],
   }));
   const tileStyle = layout === 'strip' && styles.stripTile;
   const tiles = [
@@ -74,6 +87,8 @@ export function PhotoField({
         onPhotoIdChange={setViewedPhotoId}
         canRemoveUploaded={canRemoveUploaded}
         onRemove={removePhoto}
+        onAnnotate={startSession}
+        annotationSession={session}
       />
     </View>
   );

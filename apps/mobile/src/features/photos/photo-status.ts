@@ -1,3 +1,4 @@
+import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
 import { useStore } from 'zustand';
 import { usePhotoQueue } from './photo-queue-context';
 import type { PendingPhotoState } from './queue/pending-photo-list';
@@ -7,6 +8,10 @@ export interface PhotoReference {
   receiptId: string;
   /** As last read from the server. */
   isUploaded: boolean;
+}
+
+export interface AnnotatedPhoto extends PhotoReference {
+  annotations: PhotoAnnotation[];
 }
 
 /** `missing`: the server has no bytes and neither has this device, so another device took it. */
@@ -20,6 +25,13 @@ export function usePhotoStatusCount(photos: PhotoReference[], status: PhotoStatu
   return useStore(
     usePhotoQueue().store,
     (state) => photos.filter((photo) => getPhotoStatus(state, photo) === status).length,
+  );
+}
+
+/** Whether the photo was added to a saved receipt and the server has no row for it yet. */
+export function useIsPhotoUndeclared(photoId: string): boolean {
+  return useStore(usePhotoQueue().store, (state) =>
+    Boolean(findPendingPhoto(state, photoId)?.declaration),
   );
 }
 

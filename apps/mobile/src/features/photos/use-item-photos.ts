@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { usePhotoQueue } from './photo-queue-context';
-import type { PhotoReference } from './photo-status';
+import type { AnnotatedPhoto } from './photo-status';
 
 /** Returns the photos of a saved item, followed by those that this device has yet to declare. */
 export function useItemPhotos(
   receiptId: string,
   item: Pick<Item, 'id' | 'photos'>,
-): PhotoReference[] {
+): AnnotatedPhoto[] {
   const photoQueue = usePhotoQueue();
   const undeclaredIds = useStore(
     photoQueue.store,
@@ -28,7 +28,7 @@ export function useItemPhotos(
   }, [item.photos, photoQueue, receiptId]);
 
   return [
-    ...item.photos.map(({ id, isUploaded }) => ({ id, receiptId, isUploaded })),
-    ...undeclaredIds.map((id) => ({ id, receiptId, isUploaded: false })),
+    ...item.photos.map((photo) => ({ ...photo, receiptId })),
+    ...undeclaredIds.map((id) => ({ id, receiptId, isUploaded: false, annotations: [] })),
   ];
 }

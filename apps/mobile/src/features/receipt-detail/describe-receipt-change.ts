@@ -48,6 +48,8 @@ export function describeReceiptChange(change: ReceiptChange, format: Format): st
     }
     case 'photoRemoved':
       return t`Photo removed`;
+    case 'photosAnnotated':
+      return describeAnnotationChange(change);
     case 'messageOpened': {
       const descriptions = {
         receipt: t`Receipt message opened`,
@@ -83,4 +85,19 @@ function describeEdit(edit: Extract<ReceiptChange, { type: 'edited' }>, format: 
   return edit.fields.length === 0
     ? t({ message: 'Edited', context: 'receipt history' })
     : edit.fields.map((field) => descriptions[field]).join('\n');
+}
+
+function describeAnnotationChange(
+  change: Extract<ReceiptChange, { type: 'photosAnnotated' }>,
+): string {
+  const { addedCount, changedCount, removedCount } = change;
+  const lines = [
+    addedCount > 0 &&
+      plural(addedCount, { one: '# damage mark added', other: '# damage marks added' }),
+    changedCount > 0 &&
+      plural(changedCount, { one: '# damage mark changed', other: '# damage marks changed' }),
+    removedCount > 0 &&
+      plural(removedCount, { one: '# damage mark removed', other: '# damage marks removed' }),
+  ];
+  return lines.filter(Boolean).join('\n');
 }

@@ -1,3 +1,4 @@
+import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
 import type { ComponentProps } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Field } from '../../ui/field';
@@ -10,7 +11,7 @@ type ItemPhotosFieldProps = Pick<
 > & {
   itemIndex: number;
   hint?: string;
-  /** Called after a photo has been added to the form or removed from it. */
+  /** Called after a photo has been added to the form, annotated or removed. */
   onPhotosChange?: () => void;
 };
 
@@ -26,15 +27,34 @@ export function ItemPhotosField({
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: `items.${itemIndex}.photoIds` });
+  const {
+    field: { value: photoAnnotations, onChange: setPhotoAnnotations },
+  } = useController({
+    control,
+    name: `items.${itemIndex}.photoAnnotations`,
+    rules: { deps: `items.${itemIndex}.photoIds` },
+  });
 
   function changePhotos(photoIds: string[]) {
     onChange(photoIds);
     onPhotosChange?.();
   }
 
+  function changeAnnotations(photoId: string, annotations: PhotoAnnotation[]) {
+    setPhotoAnnotations({ ...photoAnnotations, [photoId]: annotations });
+    onPhotosChange?.();
+  }
+
   return (
     <Field hint={hint} error={fieldState.error?.message}>
-      <PhotoField {...fieldProps} receiptId={receiptId} value={value} onChange={changePhotos} />
+      <PhotoField
+        {...fieldProps}
+        receiptId={receiptId}
+        value={value}
+        onChange={changePhotos}
+        photoAnnotations={photoAnnotations}
+        onAnnotationsChange={changeAnnotations}
+      />
     </Field>
   );
 }

@@ -1,3 +1,4 @@
+import { mergeAnnotations } from '@shoe-repair/domain/photo-annotation';
 import type { ItemValues, ReceiptFormValues } from './receipt-form-values';
 
 /**
@@ -58,7 +59,19 @@ function mergeItem(base: ItemValues, edited: ItemValues, latest: ItemValues): It
     description: mergeValue(base.description, edited.description, latest.description),
     price: mergeValue(base.price, edited.price, latest.price),
     photoIds,
+    photoAnnotations: mergePhotoAnnotations(base, edited, latest),
   };
+}
+
+function mergePhotoAnnotations(
+  { photoAnnotations: base }: ItemValues,
+  { photoAnnotations: edited }: ItemValues,
+  { photoAnnotations: latest }: ItemValues,
+): ItemValues['photoAnnotations'] {
+  const photoIds = Object.keys({ ...edited, ...latest });
+  return Object.fromEntries(
+    photoIds.map((id) => [id, mergeAnnotations(base[id], edited[id], latest[id])]),
+  );
 }
 
 function findItem(items: ItemValues[], itemId: string): ItemValues | undefined {

@@ -1,7 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { CustomerInput } from '@shoe-repair/contract/customers';
 import { descriptionSchema, notesSchema } from '@shoe-repair/contract/field-schemas';
-import { MAX_AMOUNT, MAX_PHOTOS_PER_ITEM } from '@shoe-repair/domain/limits';
+import {
+  MAX_AMOUNT,
+  MAX_ANNOTATIONS_PER_PHOTO,
+  MAX_PHOTOS_PER_ITEM,
+} from '@shoe-repair/domain/limits';
 import { splitCashTender } from '@shoe-repair/domain/payment';
 import type { CountryCode } from '@shoe-repair/domain/phone-number';
 import { isItemIdentified, isPickupDateValid } from '@shoe-repair/domain/receipt-rules';
@@ -89,10 +93,15 @@ function checkCompleteness(content: FormContent, context: z.RefinementCtx): void
   if (!isPickupDateValid(content)) {
     addIssue(context, ['pickupDate'], t`The pickup date cannot be before the order date.`);
   }
-  for (const [itemIndex, { services, description, photoIds }] of content.items.entries()) {
-    // The photo field enforces the limit, but a merge with another device's photos can exceed it.
+  for (const [itemIndex, item] of content.items.entries()) {
+    const { services, description, photoIds, photoAnnotations } = item;
+    // The photo field enforces both limits, but a merge with another device can exceed them.
     if (photoIds.length > MAX_PHOTOS_PER_ITEM) {
       addIssue(context, ['items', itemIndex, 'photoIds'], t`Too many photos. Remove some.`);
+    }
+    if (photoIds.some((id) => (photoAnnotations[id] ?? []).length > MAX_ANNOTATIONS_PER_PHOTO)) {
+      const message = t`A photo has too many marks. Remove some.`;
+      addIssue(context, ['items', itemIndex, 'photoIds'], message);
     }
     if (!isItemIdentified({ services, description })) {
       addIssue(context, ['items', itemIndex, 'services'], t`Choose at least one service.`);

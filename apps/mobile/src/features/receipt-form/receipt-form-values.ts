@@ -1,6 +1,7 @@
 import { customerContactSchema } from '@shoe-repair/contract/customers';
 import { calendarDateSchema, idSchema } from '@shoe-repair/contract/field-schemas';
 import { receiptLinkSchema } from '@shoe-repair/contract/receipt';
+import { photoAnnotationSchema } from '@shoe-repair/contract/photo-annotation';
 import { PAYMENT_METHODS } from '@shoe-repair/domain/payment';
 import { z } from 'zod';
 
@@ -22,6 +23,8 @@ export const itemValuesSchema = z.object({
   /** `null` while the price is the sum of the service prices. */
   price: z.string().nullable(),
   photoIds: z.array(idSchema),
+  /** Keyed by photo id. A photo that has never had annotations needs no entry. */
+  photoAnnotations: z.record(idSchema, z.array(photoAnnotationSchema)),
 });
 export type ItemValues = z.output<typeof itemValuesSchema>;
 

@@ -23,7 +23,14 @@ export function useFormValuesFactory() {
   const today = useToday();
 
   function createEmptyItem(): ItemValues {
-    return { id: generateId(), services: [], description: '', price: null, photoIds: [] };
+    return {
+      id: generateId(),
+      services: [],
+      description: '',
+      price: null,
+      photoIds: [],
+      photoAnnotations: {},
+    };
   }
 
   function createEmptyValues(): ReceiptFormValues {
@@ -73,5 +80,10 @@ function convertItem(item: Item, format: Format): ItemValues {
     description: item.description ?? '',
     price: item.isPriceOverridden ? format.formatAmountInput(item.price) : null,
     photoIds: item.photos.map((photo) => photo.id),
+    photoAnnotations: Object.fromEntries(
+      item.photos
+        .filter((photo) => photo.annotations.length > 0)
+        .map((photo) => [photo.id, photo.annotations]),
+    ),
   };
 }

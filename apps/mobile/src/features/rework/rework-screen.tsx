@@ -43,7 +43,7 @@ function ReworkForm({ receipt, itemId }: { receipt: ReceiptSummary; itemId: stri
     return {
       ...createEmptyValues(),
       customer,
-      items: [{ ...item, id: generateId(), photoIds: [] }],
+      items: [{ ...item, id: generateId(), photoIds: [], photoAnnotations: {} }],
       originalReceipt: { id: receipt.id, number: receipt.number },
     };
   });

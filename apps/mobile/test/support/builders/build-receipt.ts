@@ -19,8 +19,13 @@ export function buildPhoto(overrides = {}) {
     isUploaded: true,
     width: 1600,
     height: 1200,
+    annotations: [],
     ...overrides,
   };
+}
+
+export function buildAnnotation(overrides = {}) {
+  return { id: randomUUID(), kind: 'scuff', x: 0.25, y: 0.25, ...overrides };
 }
 
 export function buildItem({ price = 10_000, ...overrides } = {}) {

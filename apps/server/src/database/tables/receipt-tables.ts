@@ -5,6 +5,7 @@ import type { CalendarDate } from '@shoe-repair/domain/calendar-date';
 import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
 import type { ItemStatus } from '@shoe-repair/domain/item-status';
 import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
+import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
 import type { ReceiptStatus } from '@shoe-repair/domain/receipt-status';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 import type { BuiltInServiceKey } from '../../features/catalog/built-in-services.ts';
@@ -81,6 +82,7 @@ export interface ReceiptTables {
     width: number | null;
     height: number | null;
     isUploaded: GeneratedAlways<boolean>;
+    annotations: JSONColumnType<PhotoAnnotation[]>;
   };
   payments: TenantKey & {
     sequence: GeneratedAlways<number>;

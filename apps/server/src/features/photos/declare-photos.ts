@@ -31,7 +31,7 @@ export async function declarePhotos(
     );
   }
 
-  await saveItemPhotos(context, receipt.id, item, photoIds);
+  await saveItemPhotos(context, receipt.id, item, { photoIds });
   // An edit that started earlier omits these photos and would remove them, so make it stale.
   await updateReceiptRow(context, receipt.id);
   const photoCount = photoIds.length - item.photos.length;

@@ -1,10 +1,12 @@
 import {
+  annotatePhotoEndpoint,
   declarePhotosEndpoint,
   getPhotoEndpoint,
   removePhotoEndpoint,
   uploadPhotoEndpoint,
 } from '@shoe-repair/contract/photos';
 import { createMemberIoRoute, createMemberRoute } from '../../http/route.ts';
+import { annotatePhoto } from './annotate-photo.ts';
 import { declarePhotos } from './declare-photos.ts';
 import { getPhoto } from './get-photo.ts';
 import { removePhoto } from './remove-photo.ts';
@@ -15,4 +17,5 @@ export const photoRoutes = [
   createMemberIoRoute(uploadPhotoEndpoint, uploadPhoto),
   createMemberIoRoute(getPhotoEndpoint, getPhoto),
   createMemberRoute(removePhotoEndpoint, removePhoto),
+  createMemberRoute(annotatePhotoEndpoint, annotatePhoto),
 ];

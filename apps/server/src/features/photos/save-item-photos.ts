@@ -1,4 +1,5 @@
 import type { Item } from '@shoe-repair/contract/receipt';
+import type { ItemInput } from '@shoe-repair/contract/receipt-content';
 import type { MemberContext } from '../../http/context.ts';
 
 /**
@@ -9,7 +10,7 @@ export async function saveItemPhotos(
   { transaction, business, currentTime }: MemberContext,
   receiptId: string,
   item: Pick<Item, 'id' | 'photos'>,
-  photoIds: string[],
+  { photoIds, photoAnnotations }: Pick<ItemInput, 'photoIds' | 'photoAnnotations'>,
 ): Promise<void> {
   const storedIds = item.photos.map((photo) => photo.id);
   const removedIds = storedIds.filter((id) => !photoIds.includes(id));
@@ -17,8 +18,14 @@ export async function saveItemPhotos(
     await transaction.deleteFrom('photos').where('id', 'in', removedIds).execute();
   }
   for (const [position, id] of photoIds.entries()) {
-    if (storedIds.includes(id)) {
-      await transaction.updateTable('photos').set({ position }).where('id', '=', id).execute();
+    const storedPhoto = item.photos.find((photo) => photo.id === id);
+    const annotations = JSON.stringify(photoAnnotations?.[id] ?? storedPhoto?.annotations ?? []);
+    if (storedPhoto) {
+      await transaction
+        .updateTable('photos')
+        .set({ position, annotations })
+        .where('id', '=', id)
+        .execute();
     } else {
       await transaction
         .insertInto('photos')
@@ -28,6 +35,7 @@ export async function saveItemPhotos(
           receiptId,
           itemId: item.id,
           position,
+          annotations,
           takenAt: currentTime,
         })
         .execute();

@@ -1,8 +1,9 @@
 import type { Business } from '@shoe-repair/contract/businesses';
 import type { Receipt } from '@shoe-repair/contract/receipt';
 import { getPartialProgress } from '@shoe-repair/domain/item-status';
-import { createBusinessFormat } from '../../business-format.ts';
+import { createBusinessFormat, type BusinessFormat } from '../../business-format.ts';
 import { renderTemplate } from '../../html/render-template.ts';
+import { buildAnnotatedPhoto } from './build-annotated-photo.ts';
 import {
   buildItemLines,
   buildPaymentLines,
@@ -12,7 +13,7 @@ import {
 import { getBalanceLabel, getPickupLabel, getStatusLabel } from './receipt-labels.ts';
 import type { ImageDocument } from './render-png.ts';
 import { renderQrCode } from './render-qr-code.ts';
-import { selectPrintedPhotos } from './select-printed-photos.ts';
+import { isAnnotated, selectPrintedPhotos } from './select-printed-photos.ts';
 
 const RECEIPT_WIDTH = 340;
 const QR_CODE_SIZE = 77;
@@ -44,7 +45,7 @@ export async function buildReceiptDocument(
       status: item.status,
       statusLabel: printsItemStatuses ? getStatusLabel(format, item.status) : null,
       lines: buildItemLines(format, item),
-      ...selectPrintedPhotos(item.photos, receipt.items.length),
+      ...buildItemPhotos(format, item, receipt.items.length),
     })),
     paymentLines: buildPaymentLines(format, receipt.payments),
     qrCodeSvg: await renderQrCode(receipt.statusUrl, QR_CODE_SIZE),
@@ -52,6 +53,7 @@ export async function buildReceiptDocument(
       status: getStatusLabel(format, receipt.status),
       pickup: getPickupLabel(format, receipt),
       total: i18n._('Total'),
+      annotations: i18n._('Condition at drop-off'),
       balance: getBalanceLabel(format, receipt),
       caption: i18n._('Repair ticket of {orderDate}', {
         orderDate: format.formatDate(receipt.orderDate, 'dayMonthYear'),
@@ -59,4 +61,13 @@ export async function buildReceiptDocument(
     },
   });
   return { html, language: business.language, width: RECEIPT_WIDTH };
+}
+
+function buildItemPhotos(format: BusinessFormat, item: PrintedItem, itemCount: number) {
+  const { photos, omittedPhotoCount } = selectPrintedPhotos(item.photos, itemCount);
+  return {
+    annotatedPhotos: photos.filter(isAnnotated).map((photo) => buildAnnotatedPhoto(format, photo)),
+    photos: photos.filter((photo) => !isAnnotated(photo)),
+    omittedPhotoCount,
+  };
 }

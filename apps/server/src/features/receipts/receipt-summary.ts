@@ -68,7 +68,14 @@ function selectPhotos(item: ExpressionBuilder<Tables, 'receipts' | 'items'>) {
   return jsonArrayFrom(
     item
       .selectFrom('photos')
-      .select(['photos.id', 'photos.takenAt', 'photos.isUploaded', 'photos.width', 'photos.height'])
+      .select([
+        'photos.id',
+        'photos.takenAt',
+        'photos.isUploaded',
+        'photos.width',
+        'photos.height',
+        'photos.annotations',
+      ])
       .whereRef('photos.receiptId', '=', 'items.receiptId')
       .whereRef('photos.itemId', '=', 'items.id')
       .orderBy('photos.position'),

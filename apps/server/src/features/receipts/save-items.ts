@@ -41,12 +41,7 @@ export async function saveItems(
         .values({ businessId: business.id, id: input.id, receiptId: receipt.id, ...values })
         .execute();
     }
-    await saveItemPhotos(
-      context,
-      receipt.id,
-      storedItem ?? { id: input.id, photos: [] },
-      input.photoIds,
-    );
+    await saveItemPhotos(context, receipt.id, storedItem ?? { id: input.id, photos: [] }, input);
   }
   await saveServiceIds(context, receipt.id, itemInputs);
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -7,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { PhotoTap } from '../annotations/tap-geometry';
 import { clampZoom, getSwipeTargetIndex, NO_ZOOM, scaleZoom, type Size } from './viewer-geometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -22,11 +24,13 @@ interface ViewerGestureOptions {
   frame: Size;
   /** The horizontal distance from one page to the next; negative in a right-to-left layout. */
   pageStride: number;
+  /** Replaces the double tap, which would delay every single tap. */
+  onTap?: (tap: PhotoTap) => void;
 }
 
 /** A drag pans the photo while it is zoomed, and otherwise moves between pages. */
 export function useViewerGestures(options: ViewerGestureOptions) {
-  const { index, pageCount, onIndexChange, viewport, frame, pageStride } = options;
+  const { index, pageCount, onIndexChange, viewport, frame, pageStride, onTap } = options;
   const position = useSharedValue(index);
   const zoom = useSharedValue({ ...NO_ZOOM });
 
@@ -35,10 +39,14 @@ export function useViewerGestures(options: ViewerGestureOptions) {
     zoom.set({ ...NO_ZOOM });
   }, [index, position, viewport, zoom]);
 
+  function getCenterOffset(x: number, y: number) {
+    'worklet';
+    return { x: x - viewport.width / 2, y: y - viewport.height / 2 };
+  }
+
   function getZoomAt(factor: number, x: number, y: number) {
     'worklet';
-    const focalPoint = { x: x - viewport.width / 2, y: y - viewport.height / 2 };
-    return clampZoom(scaleZoom(zoom.get(), factor, focalPoint), frame, viewport);
+    return clampZoom(scaleZoom(zoom.get(), factor, getCenterOffset(x, y)), frame, viewport);
   }
 
   const pinchGesture = usePinchGesture({
@@ -49,12 +57,23 @@ export function useViewerGestures(options: ViewerGestureOptions) {
   });
 
   const doubleTapGesture = useTapGesture({
+    enabled: onTap === undefined,
     numberOfTaps: 2,
     maxDistance: DOUBLE_TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       'worklet';
       const targetZoom = zoom.get().scale > 1 ? NO_ZOOM : getZoomAt(DOUBLE_TAP_SCALE, x, y);
       zoom.set(withTiming({ ...targetZoom }, TIMING));
+    },
+  });
+
+  const tapGesture = useTapGesture({
+    enabled: onTap !== undefined,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      if (onTap) {
+        scheduleOnRN(onTap, { ...getCenterOffset(x, y), frame, zoom: zoom.get() });
+      }
     },
   });
 
@@ -80,6 +99,7 @@ export function useViewerGestures(options: ViewerGestureOptions) {
     },
   });
 
-  const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
+  const navigationGesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
+  const gesture = useCompetingGestures(navigationGesture, tapGesture);
   return { gesture, position, zoom };
 }

@@ -1,10 +1,12 @@
+import type { PhotoPoint } from '@shoe-repair/domain/photo-annotation';
+
 export interface Size {
   width: number;
   height: number;
 }
 
 /** Relative to the center of the viewport, in physical (never mirrored) coordinates. */
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -23,6 +25,11 @@ const SWIPE_PROJECTION_SECONDS = 0.2;
 export function fitSize(image: Size, viewport: Size): Size {
   const scale = Math.min(viewport.width / image.width, viewport.height / image.height);
   return { width: image.width * scale, height: image.height * scale };
+}
+
+/** Returns the position of `point` on an unzoomed photo of size `frame`. */
+export function getFrameOffset(point: PhotoPoint, frame: Size): Point {
+  return { x: (point.x - 0.5) * frame.width, y: (point.y - 0.5) * frame.height };
 }
 
 /** Multiplies the scale by `factor`, keeping the pixel under `focalPoint` stationary. */

@@ -1,7 +1,8 @@
 import { addPaymentEndpoint } from '@shoe-repair/contract/payments';
-import { declarePhotosEndpoint } from '@shoe-repair/contract/photos';
+import { annotatePhotoEndpoint, declarePhotosEndpoint } from '@shoe-repair/contract/photos';
 import type { Receipt } from '@shoe-repair/contract/receipt';
 import { editReceiptEndpoint, getReceiptEndpoint } from '@shoe-repair/contract/receipts';
+import { appendMissingAnnotations } from '@shoe-repair/domain/photo-annotation';
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../../../api/use-api';
 import { useDependencies } from '../../../app-dependencies';
@@ -39,11 +40,32 @@ export function useUpdateSavedReceipt() {
     return receipt;
   }
 
+  async function addNewAnnotations(savedReceipt: Receipt, input: ReceiptFormOutput) {
+    let receipt = savedReceipt;
+    for (const { id: itemId, photos } of savedReceipt.items) {
+      const formAnnotations = input.items.find((item) => item.id === itemId)?.photoAnnotations;
+      for (const { id: photoId, annotations: baseAnnotations } of photos) {
+        const annotations = appendMissingAnnotations(baseAnnotations, formAnnotations?.[photoId]);
+        if (annotations.length > baseAnnotations.length) {
+          receipt = await callEndpoint(annotatePhotoEndpoint, {
+            receiptId: receipt.id,
+            eventId: generateId(),
+            photoId,
+            baseAnnotations,
+            annotations,
+          });
+        }
+      }
+    }
+    return receipt;
+  }
+
   return useMutation({
     async mutationFn(input: ReceiptFormOutput) {
       const savedReceipt = await callEndpoint(getReceiptEndpoint, { receiptId: input.id });
-      const applyContent = canEditReceipts ? editContent : declareNewPhotos;
-      const receipt = await applyContent(savedReceipt, input);
+      const receipt = canEditReceipts
+        ? await editContent(savedReceipt, input)
+        : await addNewAnnotations(await declareNewPhotos(savedReceipt, input), input);
       return input.payment && receipt.payments.length === 0
         ? callEndpoint(addPaymentEndpoint, { receiptId: receipt.id, ...input.payment })
         : receipt;

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createSignInCodeEndpoint } from '@shoe-repair/contract/auth';
+import { createSessionEndpoint, createSignInCodeEndpoint } from '@shoe-repair/contract/auth';
 import {
   createEmployee,
   createInvite,
@@ -48,6 +48,26 @@ test('sends the code on Retry after the server was unreachable', async ({
 
   await expect(page.getByText('Check your email')).toBeVisible();
   expect(server.mailer.getEmails(email)).toHaveLength(1);
+});
+
+test('signs in on Retry after the response to the code was lost', async ({
+  page,
+  server,
+  openApp,
+  network,
+}) => {
+  const owner = await createOwner(server);
+  await openApp(null);
+  await requestCode(page, owner.email);
+  await page.getByText('Check your email').waitFor();
+  await network.dropResponse(createSessionEndpoint);
+  await page.getByRole('textbox', { name: 'Code' }).fill(server.mailer.getLatestCode(owner.email));
+  await page.getByText('The server cannot be reached.').waitFor();
+  await network.restore();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
 test("creates a business in the device's region", async ({ page, server, openApp }) => {

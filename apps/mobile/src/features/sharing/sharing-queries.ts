@@ -46,6 +46,9 @@ export function useReceiptImagesQuery(receipts: CustomerMessage['receipts']) {
         ),
       ),
     placeholderData: keepPreviousData,
+    // Share waits for this query, so offline it must fail instead of pausing.
+    networkMode: 'always',
+    refetchOnReconnect: true,
     staleTime: Infinity,
     gcTime: 0,
   });

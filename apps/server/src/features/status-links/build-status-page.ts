@@ -1,4 +1,5 @@
 import type { Language } from '@shoe-repair/domain/language';
+import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { createBusinessFormat, type BusinessFormat } from '../../business-format.ts';
 import { createI18n } from '../../i18n.ts';
 import { describePartialProgress } from '../receipt-images/describe-partial-progress.ts';
@@ -31,8 +32,9 @@ export function buildStatusPage(receipt: PublicReceipt) {
     business,
     receiptNumber,
     statusLabel: getStatusLabel(format, status),
-    progress: status === 'cancelled' ? null : buildProgress(format, receipt),
     partialProgress: describePartialProgress(format, receipt),
+    pickupLabel: isActiveStatus(status) ? getPickupLabel(format, receipt) : null,
+    steps: status === 'cancelled' ? null : buildSteps(format, receipt),
     balanceLabel: getBalanceLabel(format, receipt),
     balance: format.formatAmount(receipt.balance),
     callLabel:
@@ -52,16 +54,13 @@ export function buildExpiredPage(language: Language) {
 }
 
 /** A step's `date` is `null` until the receipt reaches that step. */
-function buildProgress(format: BusinessFormat, receipt: PublicReceipt) {
+function buildSteps(format: BusinessFormat, receipt: PublicReceipt) {
   const { i18n, formatDate, formatTimestampDate } = format;
   const formatStepDate = (timestamp: string | null) =>
     timestamp && formatTimestampDate(timestamp, 'weekdayDayMonth');
-  return {
-    pickupLabel: getPickupLabel(format, receipt),
-    steps: [
-      { label: i18n._('Dropped off'), date: formatDate(receipt.orderDate, 'weekdayDayMonth') },
-      { label: getStatusLabel(format, 'ready'), date: formatStepDate(receipt.readyAt) },
-      { label: getStatusLabel(format, 'handedOver'), date: formatStepDate(receipt.handedOverAt) },
-    ],
-  };
+  return [
+    { label: i18n._('Dropped off'), date: formatDate(receipt.orderDate, 'weekdayDayMonth') },
+    { label: getStatusLabel(format, 'ready'), date: formatStepDate(receipt.readyAt) },
+    { label: getStatusLabel(format, 'handedOver'), date: formatStepDate(receipt.handedOverAt) },
+  ];
 }

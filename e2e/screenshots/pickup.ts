@@ -79,7 +79,7 @@ export const scenarios: Scenario[] = [
       await setRackLocation(owner, (await createReadyReceipt(owner)).id, 'C1');
       await openApp(owner, `/receipts/${receipt.id}`);
       await pressButton(page, 'Hand over');
-      await page.getByText('1 more receipt ready').waitFor();
+      await page.getByText('Also ready for this customer').waitFor();
     },
   },
   {

@@ -27,6 +27,20 @@ test.each(['dueToday', 'overdueOpen', 'overdueReady', 'handedOver', 'cancelled']
   },
 );
 
+test.each([
+  ['a rack location', 'ready', { rackLocation: 'B4' }],
+  [
+    'a partly ready receipt',
+    'open',
+    { items: expect.arrayContaining([expect.objectContaining({ status: 'ready' })]) },
+  ],
+  ['a free rework', 'open', { notes: 'Redo under guarantee.', total: 0 }],
+])('the Premium demo has %s', async (_title, filter, expected) => {
+  const { data } = await owner.callEndpoint(listReceiptsEndpoint, { filter, limit: 100 });
+
+  expect(data).toContainEqual(expect.objectContaining(expected));
+});
+
 test('the Premium demo has readable photos', async () => {
   const { data } = await owner.callEndpoint(listReceiptsEndpoint, {});
 

@@ -126,6 +126,6 @@ test("the handover sheet names the customer's other ready receipts", async () =>
   await pressButton('Hand over');
 
   expect(
-    await screen.findByText('This customer has 2 more receipts ready: 1044 (B4), 1043'),
+    await screen.findByText('Also ready for this customer: receipts 1044 (B4), 1043'),
   ).toBeOnTheScreen();
 });

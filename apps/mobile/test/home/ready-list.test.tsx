@@ -55,6 +55,19 @@ test('Remind opens the channel of the last message and records it', async () => 
   );
 });
 
+test('Remind opens the share sheet if the last channel is unavailable on this device', async () => {
+  const { user, dependencies, remindButton } = await renderReadyList({
+    lastMessage: { openedAt: '2027-01-02T15:00:00Z', channel: 'whatsApp' },
+  });
+  dependencies.urlOpener.openUrl.mockResolvedValue('unsupported');
+
+  await user.press(remindButton);
+
+  await waitFor(() =>
+    expect(dependencies.shareSheet.openShareSheet).toHaveBeenCalledWith({ message: 'Reminder' }),
+  );
+});
+
 test('a dismissed share sheet records no message', async () => {
   const { api, user, dependencies, remindButton } = await renderReadyList();
   dependencies.shareSheet.openShareSheet.mockResolvedValue('dismissed');

@@ -91,6 +91,14 @@ test('a total below the paid amount sends the refund with its method', async () 
   );
 });
 
+test('an item that was handed over alone cannot be removed', async () => {
+  await renderEditForm(buildReceipt({ items: [buildItem({ status: 'handedOver' }), buildItem()] }));
+
+  await screen.findByRole('button', { name: 'Remove item 2' });
+
+  expect(screen.queryByRole('button', { name: 'Remove item 1' })).toBeNull();
+});
+
 test('refuses a higher price after handover', async () => {
   const { fillField } = await renderEditForm(buildReceipt({ total: 10_000, status: 'handedOver' }));
 

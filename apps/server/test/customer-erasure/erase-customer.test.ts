@@ -16,6 +16,7 @@ import { readExport } from '../support/customer-files.ts';
 import { createCustomer, updateCustomer } from '../support/customers.ts';
 import { createDraft, listDrafts } from '../support/drafts.ts';
 import { declarePhoto, uploadPhoto } from '../support/photos.ts';
+import { createReadyReceipt, setRackLocation } from '../support/pickup.ts';
 import {
   buildItemInput,
   createReceipt,
@@ -65,6 +66,11 @@ test('previews the active receipts and the balance', async () => {
 
 test('leaves the name and phone in no row of any table', async () => {
   await voidPayments(owner, receipt.id, [receipt.payments[0].id], { reason: 'Demir paid by card' });
+  await setRackLocation(
+    owner,
+    (await createReadyReceipt(owner, { customer: CONTACT })).id,
+    'Demir',
+  );
   await createDraft(owner, { customer: { id: customer.id }, notes: 'For Demir' });
   await createDraft(owner, { customer: { name: 'E. Demir', phone: '0855550147' } });
   await createDraft(owner, { customer: { name: 'elif demir', phone: null } });

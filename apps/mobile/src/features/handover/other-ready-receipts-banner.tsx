@@ -17,8 +17,8 @@ export function OtherReadyReceiptsBanner({ receiptId }: { receiptId: string }) {
     <Banner
       icon={ShoppingBag}
       message={plural(receiptCount, {
-        one: `This customer has # more receipt ready: ${receiptNumbers}`,
-        other: `This customer has # more receipts ready: ${receiptNumbers}`,
+        one: `Also ready for this customer: receipt ${receiptNumbers}`,
+        other: `Also ready for this customer: receipts ${receiptNumbers}`,
       })}
     />
   );

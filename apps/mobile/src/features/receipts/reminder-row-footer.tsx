@@ -1,14 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { getPickupWait } from '@shoe-repair/domain/pickup-wait';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import { SaveButton } from '../../forms/save-button';
 import { useToday } from '../../i18n/use-today';
 import { useMembership } from '../../session/membership-context';
 import { Text } from '../../ui/text';
+import { ReminderButton } from './reminder-button';
 import { RowFooter } from './row-footer';
-import { useOpenReminder } from './use-open-reminder';
 
 export function ReminderRowFooter({ receipt }: { receipt: ReceiptSummary }) {
   const { timeZone } = useMembership().business;
@@ -17,7 +14,7 @@ export function ReminderRowFooter({ receipt }: { receipt: ReceiptSummary }) {
     return null;
   }
   return (
-    <RowFooter action={<ReminderButton receipt={receipt} />}>
+    <RowFooter action={!receipt.customer.isErased && <ReminderButton receipt={receipt} />}>
       <Text variant="small" weight="medium" color={wait.isLong ? 'warning' : 'text'}>
         {formatWait(wait.daysSinceReady)}
       </Text>
@@ -25,23 +22,6 @@ export function ReminderRowFooter({ receipt }: { receipt: ReceiptSummary }) {
         {formatLastMessage(wait.daysSinceMessage)}
       </Text>
     </RowFooter>
-  );
-}
-
-function ReminderButton({ receipt }: { receipt: ReceiptSummary }) {
-  const { t } = useLingui();
-  const openReminder = useOpenReminder();
-  const receiptNumber = receipt.number;
-  return (
-    <SaveButton
-      compact
-      variant="secondary"
-      icon={BellRing}
-      label={t({ message: 'Remind', comment: 'Opens a pickup reminder for the customer' })}
-      aria-label={t`Remind: receipt ${receiptNumber}`}
-      pending={openReminder.isPending}
-      onPress={() => openReminder.mutate(receipt)}
-    />
   );
 }
 

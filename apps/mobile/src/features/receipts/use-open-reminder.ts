@@ -1,5 +1,6 @@
 import {
   getCustomerMessageEndpoint,
+  type CustomerMessage,
   type MessageChannel,
 } from '@shoe-repair/contract/customer-messages';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
@@ -9,29 +10,36 @@ import { useDependencies } from '../../app-dependencies';
 import { useRecordMessageOpened } from '../sharing/sharing-queries';
 import { useContactActions } from '../sharing/use-contact-actions';
 
-/** Opens a reminder in the channel of the receipt's last message, by default the share sheet. */
+/** Opens a reminder in the channel of the receipt's last message, or else in the share sheet. */
 export function useOpenReminder() {
   const { callEndpoint } = useApi();
   const { generateId, shareSheet } = useDependencies();
   const { openWhatsApp, openSms } = useContactActions();
   const recordMessageOpened = useRecordMessageOpened();
 
-  async function openMessage(channel: MessageChannel, phone: string | null, text: string) {
-    if (channel === 'shareSheet' || phone === null) {
-      return (await shareSheet.openShareSheet({ message: text })) === 'chosen';
+  /** Resolves to the channel that opened, or to `null` if the share sheet was dismissed. */
+  async function openMessage(
+    { text, customer: { phone } }: CustomerMessage,
+    lastChannel: MessageChannel | undefined,
+  ): Promise<MessageChannel | null> {
+    if (phone && lastChannel === 'whatsApp' && (await openWhatsApp(phone, text))) {
+      return 'whatsApp';
     }
-    return channel === 'whatsApp' ? openWhatsApp(phone, text) : openSms(phone, text);
+    if (phone && lastChannel === 'sms' && (await openSms(phone, text))) {
+      return 'sms';
+    }
+    return (await shareSheet.openShareSheet({ message: text })) === 'chosen' ? 'shareSheet' : null;
   }
 
   return useMutation({
     async mutationFn({ id: receiptId, lastMessage }: ReceiptSummary) {
       const kind = 'reminder';
-      const { text, customer } = await callEndpoint(getCustomerMessageEndpoint, {
+      const message = await callEndpoint(getCustomerMessageEndpoint, {
         receiptIds: receiptId,
         kind,
       });
-      const channel = lastMessage && customer.phone ? lastMessage.channel : 'shareSheet';
-      if (await openMessage(channel, customer.phone, text)) {
+      const channel = await openMessage(message, lastMessage?.channel);
+      if (channel) {
         recordMessageOpened.mutate({ receiptId, eventId: generateId(), kind, channel });
       }
     },

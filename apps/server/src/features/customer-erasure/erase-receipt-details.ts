@@ -9,7 +9,7 @@ export async function eraseReceiptDetails(
   // This update comes first because its row locks exclude concurrent writes to these receipts.
   const receipts = await transaction
     .updateTable('receipts')
-    .set({ notes: null })
+    .set({ notes: null, rackLocation: null })
     .where('customerId', '=', customerId)
     .returning('id')
     .execute();

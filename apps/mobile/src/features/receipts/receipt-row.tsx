@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Pressable } from '../../ui/pressable';
 import { rowStyles } from '../../ui/row-styles';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ReceiptThumbnail } from '../photos/receipt-thumbnail';
 import { BalanceLabel } from './balance-label';
 import { DueBadge } from './due-badge';
@@ -19,7 +20,6 @@ import { NextActionButton } from './next-action-button';
 import { ReceiptStatusBadge } from './receipt-status-badge';
 import { ReminderRowFooter } from './reminder-row-footer';
 
-const REGULAR_PHONE_WIDTH = 375;
 const NARROW_THUMBNAIL_SIZE = 48;
 
 interface ReceiptRowProps {
@@ -43,7 +43,7 @@ export const ReceiptRow = memo(function ReceiptRow({
 }: ReceiptRowProps) {
   const { t } = useLingui();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < REGULAR_PHONE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const hasNextAction = isActiveStatus(receipt.status);
   return (
     <View style={selected && styles.selected}>

@@ -4,6 +4,7 @@ import { useFormat } from '../../../i18n/use-format';
 import { ListRow } from '../../../ui/list-row';
 import { RowGroup } from '../../../ui/row-group';
 import { SectionHeader } from '../../../ui/section-header';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import { PAYMENT_METHOD_ICONS } from '../../payments/payment-method-icons';
 import { PAYMENT_METHOD_LABELS } from '../../payments/payment-method-labels';
 import { openReportRows } from '../open-report-rows';
@@ -13,6 +14,7 @@ import type { ReportSectionProps } from './report-section-props';
 export function DrawerSection({ report: { payments }, range }: ReportSectionProps) {
   const { t } = useLingui();
   const { formatAmount } = useFormat();
+  const isNarrow = useIsNarrowWindow();
 
   function describeRefunds(method: PaymentMethod): string | undefined {
     if (payments.refunded[method] === 0) {
@@ -35,7 +37,7 @@ export function DrawerSection({ report: { payments }, range }: ReportSectionProp
         {PAYMENT_METHODS.map((method) => (
           <ListRow
             key={method}
-            icon={PAYMENT_METHOD_ICONS[method]}
+            icon={isNarrow ? undefined : PAYMENT_METHOD_ICONS[method]}
             title={t(PAYMENT_METHOD_LABELS[method])}
             subtitle={describeRefunds(method)}
             value={formatAmount(payments.net[method])}

@@ -6,6 +6,7 @@ import { Avatar } from '../../../ui/avatar';
 import { ListRow } from '../../../ui/list-row';
 import { RowGroup } from '../../../ui/row-group';
 import { SectionHeader } from '../../../ui/section-header';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import { PAYMENT_METHOD_LABELS } from '../../payments/payment-method-labels';
 import { openReportRows } from '../open-report-rows';
 import type { ReportSectionProps } from './report-section-props';
@@ -13,6 +14,7 @@ import type { ReportSectionProps } from './report-section-props';
 export function MemberSection({ report: { members }, range }: ReportSectionProps) {
   const { t } = useLingui();
   const { formatAmount } = useFormat();
+  const isNarrow = useIsNarrowWindow();
   if (members.length === 0) {
     return null;
   }
@@ -30,7 +32,7 @@ export function MemberSection({ report: { members }, range }: ReportSectionProps
         {members.map(({ id, name, net }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={name ?? ''} size="small" />}
+            leading={!isNarrow && <Avatar name={name ?? ''} size="small" />}
             title={name ?? t`Former employee`}
             subtitle={formatMethodLines(net)}
             value={formatAmount(net.total)}

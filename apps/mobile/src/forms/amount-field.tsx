@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../ui/field-error';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/tokens';
+import { useLargeTextStyle } from '../ui/use-large-text-style';
 import { CurrencyInput, type CurrencyInputProps } from './currency-input';
 
 export type AmountFieldProps = Omit<CurrencyInputProps, 'invalid'> & {
@@ -13,10 +14,11 @@ export type AmountFieldProps = Omit<CurrencyInputProps, 'invalid'> & {
 
 /** A row with `label` at the start and the input at the end. */
 export function AmountField({ error, accessory, ...inputProps }: AmountFieldProps) {
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <Text weight="semibold" style={styles.label}>
+        <Text weight="semibold" style={[styles.label, largeTextStyle]}>
           {inputProps.label}
         </Text>
         <View style={styles.controls}>

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider, type Theme } fr
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../ui/theme';
 import { restoreActiveToast } from '../ui/toast';
 import { ToastHost } from '../ui/toast-host';
@@ -23,10 +24,12 @@ export function RootLayout() {
     <LocaleProvider direction={getTextDirection(language)}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar />
-        <OfflineBannerLayout>
-          <RootStack />
-        </OfflineBannerLayout>
-        <ToastHost />
+        <SafeAreaProvider>
+          <OfflineBannerLayout>
+            <RootStack />
+          </OfflineBannerLayout>
+          <ToastHost />
+        </SafeAreaProvider>
       </ThemeProvider>
     </LocaleProvider>
   );

@@ -11,6 +11,7 @@ import { useInterfaceLanguage } from './use-interface-language';
 const LABEL_FORMAT = { weekday: 'long', day: 'numeric', month: 'long' } as const;
 
 interface CalendarDayProps {
+  role: 'radio' | 'checkbox';
   date: CalendarDate;
   selection: DateRange;
   isToday: boolean;
@@ -21,6 +22,7 @@ interface CalendarDayProps {
 }
 
 export function CalendarDay({
+  role,
   date,
   selection: { startDate, endDate },
   isToday,
@@ -38,8 +40,9 @@ export function CalendarDay({
   }
   return (
     <Pressable
+      role={role}
       aria-label={formatCalendarDate(date, language, LABEL_FORMAT)}
-      accessibilityState={{ selected: isSelected }}
+      aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}
       style={[

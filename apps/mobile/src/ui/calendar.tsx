@@ -18,18 +18,18 @@ export interface CalendarOptions {
 }
 
 interface CalendarProps extends CalendarOptions {
+  mode: 'date' | 'range';
   selection: DateRange;
   onDatePress: (date: CalendarDate) => void;
-  hasYearButtons?: boolean;
 }
 
 export function Calendar({
   today,
   firstDayOfWeek,
   minDate,
+  mode,
   selection,
   onDatePress,
-  hasYearButtons = false,
 }: CalendarProps) {
   const [monthStart, setMonthStart] = useState(() => getMonthStart(selection.startDate));
   const nextMonthStart = getMonthStart(monthStart, 1);
@@ -39,7 +39,7 @@ export function Calendar({
     <View>
       <CalendarHeader
         monthStart={monthStart}
-        hasYearButtons={hasYearButtons}
+        hasYearButtons={mode === 'range'}
         onChange={setMonthStart}
       />
       <WeekdayNames dates={weeks[0] ?? []} />
@@ -48,6 +48,7 @@ export function Calendar({
           {dates.map((date) => (
             <CalendarDay
               key={date}
+              role={mode === 'range' ? 'checkbox' : 'radio'}
               date={date}
               selection={selection}
               isToday={date === today}

@@ -9,6 +9,7 @@ import { RowText } from './row-text';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { RADIUS } from './tokens';
+import { useIsLargeText } from './use-is-large-text';
 
 interface CheckRowProps {
   title: string;
@@ -33,19 +34,27 @@ export function CheckRow({
   disabled,
 }: CheckRowProps) {
   const styles = useStyles();
+  const canWrap = useIsLargeText() && Boolean(trailing);
+  const contentStyle = [rowStyles.content, canWrap && rowStyles.wideContent];
   const valueText = value !== undefined && (
     <Text variant="small" color="textMuted" tabular>
       {value}
     </Text>
   );
   return (
-    <View style={[rowStyles.container, disabled && rowStyles.disabled]}>
+    <View
+      style={[
+        rowStyles.container,
+        canWrap && rowStyles.wrappingContainer,
+        disabled && rowStyles.disabled,
+      ]}
+    >
       <Pressable
         role={role}
         aria-checked={checked}
         disabled={disabled}
         onPress={onPress}
-        style={rowStyles.content}
+        style={contentStyle}
       >
         <View style={[styles.indicator, checked && styles.checkedIndicator]}>
           {checked && <Icon icon={Check} size={16} color="onPrimary" />}

@@ -23,6 +23,7 @@ export function DatePickerSheet({
     <Sheet visible={visible} title={title} onClose={onClose} onDismissed={onDismissed}>
       <Calendar
         {...calendarOptions}
+        mode="date"
         selection={{ startDate: value, endDate: value }}
         onDatePress={(date) => {
           onChange(date);

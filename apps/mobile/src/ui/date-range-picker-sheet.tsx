@@ -29,12 +29,7 @@ function RangeCalendar({ value, onChange, ...calendarOptions }: RangeCalendarPro
 
   return (
     <>
-      <Calendar
-        {...calendarOptions}
-        hasYearButtons
-        selection={selection}
-        onDatePress={selectDate}
-      />
+      <Calendar {...calendarOptions} mode="range" selection={selection} onDatePress={selectDate} />
       <Button label={t`Use these dates`} onPress={() => onChange(selection)} />
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { SPACING } from './tokens';
+import { useLargeTextStyle } from './use-large-text-style';
 
 interface KeyValueRowProps {
   label: string;
@@ -28,9 +29,10 @@ export function KeyValueRow({
   padded = false,
   accessible = true,
 }: KeyValueRowProps) {
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View accessible={accessible} style={[styles.row, padded && styles.padded]}>
-      <Text variant={variant} color={labelColor} style={styles.label}>
+      <Text variant={variant} color={labelColor} style={[styles.label, largeTextStyle]}>
         {label}
       </Text>
       <Text

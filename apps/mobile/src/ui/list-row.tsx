@@ -10,6 +10,7 @@ import { Pressable } from './pressable';
 import { rowStyles } from './row-styles';
 import { RowText } from './row-text';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ListRowProps {
   title: string;
@@ -41,6 +42,8 @@ export function ListRow({
   destructive = false,
   disabled = false,
 }: ListRowProps) {
+  const canWrap = useIsLargeText() && Boolean(trailing);
+  const contentStyle = [rowStyles.content, canWrap && rowStyles.wideContent];
   const valueText = value !== undefined && (
     <Text weight={valueColor === 'textMuted' ? 'regular' : 'semibold'} color={valueColor} tabular>
       {value}
@@ -59,13 +62,19 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[rowStyles.container, disabled && rowStyles.disabled]}>
+    <View
+      style={[
+        rowStyles.container,
+        canWrap && rowStyles.wrappingContainer,
+        disabled && rowStyles.disabled,
+      ]}
+    >
       {onPress ? (
-        <Pressable disabled={disabled} onPress={onPress} style={rowStyles.content}>
+        <Pressable disabled={disabled} onPress={onPress} style={contentStyle}>
           {content}
         </Pressable>
       ) : (
-        <View accessible style={rowStyles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}

@@ -14,5 +14,8 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingEnd: SPACING.lg },
+  // With large text, these two move a trailing control that is wider than an icon below the content.
+  wrappingContainer: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: SPACING.sm },
+  wideContent: { flexBasis: '75%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

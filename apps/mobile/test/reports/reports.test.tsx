@@ -119,8 +119,8 @@ test('requests the range of a preset from the menu', async () => {
 test('reports the dates picked in the calendar', async () => {
   const { user } = await renderCalendar();
 
-  await user.press(await screen.findByRole('button', { name: 'Tuesday, January 12' }));
-  await user.press(screen.getByRole('button', { name: 'Friday, January 15' }));
+  await user.press(await screen.findByRole('checkbox', { name: 'Tuesday, January 12' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Friday, January 15' }));
   await user.press(screen.getByRole('button', { name: 'Use these dates' }));
 
   expect(await screen.findByText('Collected · Jan 12 – Jan 15')).toBeOnTheScreen();
@@ -128,9 +128,9 @@ test('reports the dates picked in the calendar', async () => {
 
 test('refuses a picked range of more than ten years', async () => {
   const { user } = await renderCalendar();
-  await user.press(await screen.findByRole('button', { name: 'Tuesday, January 12' }));
+  await user.press(await screen.findByRole('checkbox', { name: 'Tuesday, January 12' }));
   await advanceCalendarYears(user, 11);
-  await user.press(screen.getByRole('button', { name: 'Friday, January 15' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Friday, January 15' }));
 
   await user.press(screen.getByRole('button', { name: 'Use these dates' }));
 

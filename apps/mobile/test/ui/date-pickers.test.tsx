@@ -18,16 +18,17 @@ async function renderPicker(Picker, props, options = {}) {
     options,
   );
   const pressButton = (name) => user.press(screen.getByRole('button', { name }));
-  return { pressButton, onChange };
+  const pressDay = (label) => user.press(screen.getByLabelText(label));
+  return { pressButton, pressDay, onChange };
 }
 
 describe('the date picker', () => {
   const value = '2027-01-12';
 
   test('returns the pressed day', async () => {
-    const { pressButton, onChange } = await renderPicker(DatePickerSheet, { value });
+    const { pressDay, onChange } = await renderPicker(DatePickerSheet, { value });
 
-    await pressButton('Sunday, January 31');
+    await pressDay('Sunday, January 31');
 
     expect(onChange).toHaveBeenCalledWith('2027-01-31');
   });
@@ -46,7 +47,7 @@ describe('the date picker', () => {
   test('names the selected day in the interface language', async () => {
     await renderPicker(DatePickerSheet, { value }, { language: 'de' });
 
-    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
+    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
       'Dienstag, 12. Januar',
     );
   });
@@ -66,8 +67,8 @@ describe('the date picker', () => {
   test('disables the days before minDate', async () => {
     await renderPicker(DatePickerSheet, { value, minDate: '2027-01-09' });
 
-    expect(screen.getByRole('button', { name: 'Friday, January 8' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Saturday, January 9' })).toBeEnabled();
+    expect(screen.getByRole('radio', { name: 'Friday, January 8' })).toBeDisabled();
+    expect(screen.getByRole('radio', { name: 'Saturday, January 9' })).toBeEnabled();
   });
 });
 
@@ -75,30 +76,30 @@ describe('the range picker', () => {
   const value = { startDate: '2027-01-03', endDate: '2027-01-09' };
 
   test('returns the two pressed days in order', async () => {
-    const { pressButton, onChange } = await renderPicker(DateRangePickerSheet, { value });
+    const { pressButton, pressDay, onChange } = await renderPicker(DateRangePickerSheet, { value });
 
-    await pressButton('Wednesday, January 20');
-    await pressButton('Thursday, January 14');
+    await pressDay('Wednesday, January 20');
+    await pressDay('Thursday, January 14');
     await pressButton('Use these dates');
 
     expect(onChange).toHaveBeenCalledWith({ startDate: '2027-01-14', endDate: '2027-01-20' });
   });
 
   test('returns one pressed day as a one-day range', async () => {
-    const { pressButton, onChange } = await renderPicker(DateRangePickerSheet, { value });
+    const { pressButton, pressDay, onChange } = await renderPicker(DateRangePickerSheet, { value });
 
-    await pressButton('Wednesday, January 20');
+    await pressDay('Wednesday, January 20');
     await pressButton('Use these dates');
 
     expect(onChange).toHaveBeenCalledWith({ startDate: '2027-01-20', endDate: '2027-01-20' });
   });
 
   test('returns a range that spans two years', async () => {
-    const { pressButton, onChange } = await renderPicker(DateRangePickerSheet, { value });
+    const { pressButton, pressDay, onChange } = await renderPicker(DateRangePickerSheet, { value });
 
-    await pressButton('Tuesday, January 5');
+    await pressDay('Tuesday, January 5');
     await pressButton('Previous year');
-    await pressButton('Monday, January 5');
+    await pressDay('Monday, January 5');
     await pressButton('Use these dates');
 
     expect(onChange).toHaveBeenCalledWith({ startDate: '2026-01-05', endDate: '2027-01-05' });

@@ -40,12 +40,16 @@ export function ServiceRow({ service, onEdit }: { service: Service; onEdit: () =
   return (
     <View style={rowStyles.container}>
       <Pressable onPress={onEdit} style={rowStyles.content}>
-        <RowText title={service.name} />
-        <View style={[styles.price, !priceText && styles.missingPrice]}>
-          <Text variant="small" weight="semibold" align="center" tabular>
-            {priceText ?? t`Set price`}
-          </Text>
-        </View>
+        <RowText
+          title={service.name}
+          value={
+            <View style={[styles.price, !priceText && styles.missingPrice]}>
+              <Text variant="small" weight="semibold" align="center" tabular>
+                {priceText ?? t`Set price`}
+              </Text>
+            </View>
+          }
+        />
       </Pressable>
     </View>
   );
@@ -53,8 +57,9 @@ export function ServiceRow({ service, onEdit }: { service: Service; onEdit: () =
 
 const useStyles = createThemedStyles((colors) => ({
   price: {
+    alignSelf: 'flex-start',
     minWidth: 84,
-    maxWidth: '60%',
+    maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADIUS.chip,

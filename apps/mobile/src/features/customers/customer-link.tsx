@@ -30,7 +30,7 @@ export function CustomerLink({ customer }: { customer: CustomerContact }) {
           </Text>
           <Icon icon={ChevronRight} size={16} color="textMuted" />
         </View>
-        <CustomerPhone phone={customer.phone} variant="small" selectable />
+        <CustomerPhone phone={customer.phone} variant="small" />
       </View>
     </Pressable>
   );

@@ -9,6 +9,7 @@ import { rowStyles } from '../../ui/row-styles';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useLargeTextStyle } from '../../ui/use-large-text-style';
 import { CustomerPhone } from './customer-phone';
 
 interface CustomerRowProps {
@@ -25,6 +26,7 @@ export const CustomerRow = memo(function CustomerRow({
   const { t } = useLingui();
   const styles = useStyles();
   const balance = useFormat().formatAmount(customer.balance);
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View style={[rowStyles.container, selected && styles.selected]}>
       <Pressable
@@ -34,7 +36,7 @@ export const CustomerRow = memo(function CustomerRow({
       >
         <Avatar name={customer.name} accent={selected} />
         <View style={styles.columns}>
-          <View style={styles.contact}>
+          <View style={[styles.contact, largeTextStyle]}>
             <Text weight="semibold" numberOfLines={1}>
               {customer.name}
             </Text>

@@ -6,16 +6,18 @@ import { Badge } from '../../ui/badge';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useLargeTextStyle } from '../../ui/use-large-text-style';
 import { ReceiptThumbnail } from '../photos/receipt-thumbnail';
 import { summarizeItems } from '../receipts/summarize-items';
 
 export function HandoverHeader({ receipt }: { receipt: ReceiptSummary }) {
   const { t } = useLingui();
   const { rackLocation } = receipt;
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View style={styles.header}>
       <ReceiptThumbnail receipt={receipt} />
-      <View style={styles.text}>
+      <View style={[styles.text, largeTextStyle]}>
         <Text role="heading" weight="semibold">
           {receipt.customer.name}
         </Text>

@@ -9,6 +9,7 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useLargeTextStyle } from '../../ui/use-large-text-style';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ReceiptThumbnail } from '../photos/receipt-thumbnail';
 import { BalanceLabel } from './balance-label';
@@ -44,6 +45,7 @@ export const ReceiptRow = memo(function ReceiptRow({
   const { t } = useLingui();
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
+  const largeTextStyle = useLargeTextStyle();
   const hasNextAction = isActiveStatus(receipt.status);
   return (
     <View style={selected && styles.selected}>
@@ -57,7 +59,11 @@ export const ReceiptRow = memo(function ReceiptRow({
           <View style={styles.lines}>
             <View style={styles.line}>
               <Tag label={receipt.number} />
-              <Text weight="semibold" numberOfLines={1} style={styles.title}>
+              <Text
+                weight="semibold"
+                numberOfLines={largeTextStyle ? 2 : 1}
+                style={[styles.title, largeTextStyle]}
+              >
                 {title}
               </Text>
             </View>

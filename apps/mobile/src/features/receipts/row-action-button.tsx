@@ -5,10 +5,7 @@ import { Pressable } from '../../ui/pressable';
 import { rowStyles } from '../../ui/row-styles';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useTheme } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens';
-
-/** The button has a fixed width, so a larger label would break inside its words. */
-const MAX_LABEL_FONT_SCALE = 1.3;
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 
 interface RowActionButtonProps {
   label: string;
@@ -43,7 +40,7 @@ export function RowActionButton({
         variant="caption"
         color="textMuted"
         align="center"
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {label}
       </Text>

@@ -8,7 +8,7 @@ import { Pressable } from '../../ui/pressable';
 import { ProgressBar } from '../../ui/progress-bar';
 import { ScreenContext } from '../../ui/screen-context';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { DRAFT_STEP_LABELS } from '../drafts/draft-step-labels';
 import type { StepNavigation } from './use-step-navigation';
 
@@ -44,6 +44,8 @@ export function StepProgress({ steps }: { steps: StepNavigation }) {
               weight={isCurrent ? 'semibold' : 'regular'}
               color={isCurrent ? 'text' : 'textMuted'}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {t(label)}
             </Text>

@@ -7,6 +7,7 @@ import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
+import { useLargeTextStyle } from '../../../ui/use-large-text-style';
 
 interface AmountRowProps {
   receiptId: string;
@@ -31,6 +32,7 @@ export const AmountRow = memo(function AmountRow({
   const { t } = useLingui();
   const styles = useStyles();
   const { formatAmount } = useFormat();
+  const largeTextStyle = useLargeTextStyle();
   return (
     <Pressable
       accessibilityHint={selected ? t`Shown beside the list` : undefined}
@@ -39,7 +41,7 @@ export const AmountRow = memo(function AmountRow({
     >
       <View style={styles.line}>
         <Tag label={receiptNumber} />
-        <Text weight="semibold" numberOfLines={1} style={styles.name}>
+        <Text weight="semibold" numberOfLines={1} style={[styles.name, largeTextStyle]}>
           {customerName}
         </Text>
         <Text weight="semibold" color={amount < 0 ? 'danger' : 'text'} tabular>

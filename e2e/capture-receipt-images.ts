@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { getReceiptImage, getTagImage } from '../apps/server/test/support/sharing.ts';
 import { createOwner } from '../apps/server/test/support/users.ts';
-import { createSampleReceipt } from './support/create-sample-receipt.ts';
+import { createAnnotatedReceipt } from './support/photo-annotations.ts';
 import { test } from './support/test.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../output/screenshots/receipt-images');
@@ -23,7 +23,9 @@ const SAMPLES = [
 for (const [language, countryCode, currency, name, customerName, phone] of SAMPLES) {
   test(`receipt image and tag in ${language}`, async ({ server }) => {
     const owner = await createOwner(server, { language, countryCode, currency, name });
-    const receipt = await createSampleReceipt(owner, { customer: { name: customerName, phone } });
+    const receipt = await createAnnotatedReceipt(owner, {
+      customer: { name: customerName, phone },
+    });
 
     await writeImage(`receipt-${language}.png`, await getReceiptImage(owner, receipt.id));
     await writeImage(

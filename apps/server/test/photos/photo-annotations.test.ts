@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getPhotoEndpoint } from '@shoe-repair/contract/photos';
 import { describe, expect, test } from 'vitest';
 import { createDraft, finishDraft, listDrafts } from '../support/drafts.ts';
 import {
@@ -6,7 +7,7 @@ import {
   buildAnnotation,
   getFirstPhotoAnnotations,
 } from '../support/photo-annotations.ts';
-import { declarePhoto } from '../support/photos.ts';
+import { declarePhoto, uploadPhoto } from '../support/photos.ts';
 import { buildItemInput, createReceipt, editReceipt, getEventTypes } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createEmployee, createOwner } from '../support/users.ts';
@@ -119,6 +120,16 @@ describe('on a saved receipt', () => {
       changedCount: 1,
       removedCount: 1,
     });
+  });
+
+  test('leaves the photo file unchanged', async () => {
+    const { owner, photoKey } = await createAnnotatedReceipt([]);
+    await uploadPhoto(owner, photoKey);
+    const originalContent = await owner.callEndpoint(getPhotoEndpoint, photoKey);
+
+    await annotatePhoto(owner, photoKey);
+
+    expect(await owner.callEndpoint(getPhotoEndpoint, photoKey)).toEqual(originalContent);
   });
 
   test('a late retry does not restore an annotation that was removed since', async () => {

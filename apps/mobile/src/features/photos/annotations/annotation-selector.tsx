@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PhotoAnnotation } from '@shoe-repair/domain/photo-annotation';
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
@@ -18,8 +19,18 @@ interface AnnotationSelectorProps {
 export function AnnotationSelector({ annotations, selectedId, onSelect }: AnnotationSelectorProps) {
   const { t } = useLingui();
   const styles = useStyles();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function scrollToAddedAnnotation() {
+    if (annotations.at(-1)?.id === selectedId) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={scrollToAddedAnnotation}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}

@@ -6,6 +6,7 @@ import { Banner } from '../../../ui/banner';
 
 interface SaveAnnotationsButtonProps {
   annotationCount: number;
+  isMerged?: boolean;
   pending: boolean;
   onPress: () => void;
 }
@@ -13,6 +14,7 @@ interface SaveAnnotationsButtonProps {
 /** States why saving is disabled, because the viewer covers the app's offline banner. */
 export function SaveAnnotationsButton({
   annotationCount,
+  isMerged,
   ...buttonProps
 }: SaveAnnotationsButtonProps) {
   const { t } = useLingui();
@@ -21,6 +23,12 @@ export function SaveAnnotationsButton({
   const isOverLimit = annotationCount > MAX_ANNOTATIONS_PER_PHOTO;
   return (
     <>
+      {isMerged && (
+        <Banner
+          tone="warning"
+          message={t`The saved marks changed in the meantime. Check them and save again.`}
+        />
+      )}
       {isOffline && (
         <Banner
           tone="warning"

@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import {
   diffAnnotations,
   mergeAnnotations,
@@ -7,7 +6,6 @@ import {
 import { useState } from 'react';
 import { useDependencies } from '../../../app-dependencies';
 import { useHasPermission } from '../../../session/membership-context';
-import { showErrorToast } from '../../../ui/toast';
 import { useAnnotatePhotoMutation } from '../photo-queries';
 import type { AnnotatedPhoto } from '../photo-status';
 import type { AnnotationSession } from './annotation-editor';
@@ -19,12 +17,13 @@ interface SessionState {
   /** As last read from the server. */
   baseAnnotations: PhotoAnnotation[];
   annotations: PhotoAnnotation[];
+  /** From a conflict until the user's next change. */
+  isMerged?: boolean;
   isConfirmingDiscard?: boolean;
 }
 
 /** Edits the annotations of the viewed photo of a saved receipt. Changes are local until Save. */
 export function useReceiptAnnotationSession(receiptId: string, viewedPhotoId: string | null) {
-  const { t } = useLingui();
   const { haptics } = useDependencies();
   const canChangeSaved = useHasPermission('editReceipts');
   const { mutate, isPending } = useAnnotatePhotoMutation();
@@ -54,8 +53,8 @@ export function useReceiptAnnotationSession(receiptId: string, viewedPhotoId: st
         photoId,
         baseAnnotations: conflictingAnnotations,
         annotations: mergeAnnotations(baseAnnotations, annotations, conflictingAnnotations),
+        isMerged: true,
       });
-      showErrorToast(t`The saved marks changed in the meantime. Check them and save again.`);
     } else {
       haptics.playConfirmation();
       endSession();
@@ -75,6 +74,7 @@ export function useReceiptAnnotationSession(receiptId: string, viewedPhotoId: st
     actions: (
       <SaveAnnotationsButton
         annotationCount={annotations.length}
+        isMerged={state.isMerged}
         pending={isPending}
         onPress={isDirty ? saveAnnotations : endSession}
       />

@@ -9,6 +9,6 @@ export default defineConfig({
     { path: '<rootDir>/apps/mobile/src/locales/{locale}', include: ['<rootDir>/apps/mobile/src'] },
     { path: '<rootDir>/apps/server/src/locales/{locale}', include: ['<rootDir>/apps/server/src'] },
   ],
-  format: formatter({ lineNumbers: false }),
+  format: formatter({ origins: false }),
   compileNamespace: 'ts',
 });

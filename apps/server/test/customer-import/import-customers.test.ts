@@ -83,9 +83,9 @@ test('counts a phone that the file repeats as existing', async () => {
 });
 
 test('keeps customers of one name without a phone apart, across batches', async () => {
-  const result = await importCsv(owner, `Name${'\nNora Quinn'.repeat(501)}`);
+  const result = await importCsv(owner, `Name${'\nNora Quinn'.repeat(1_001)}`);
 
-  expect(result.createdCount).toBe(501);
+  expect(result.createdCount).toBe(1_001);
 });
 
 test('applies requested columns', async () => {

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { MemberContext } from '../../http/context.ts';
-import type { CustomerRow } from './parser/parse-customer-rows.ts';
+import { getIdentityKey, type CustomerRow } from './parser/parse-customer-rows.ts';
 
 /**
  * Returns the rows that are not customers yet. A phone identifies one customer. Customers without
@@ -10,23 +10,22 @@ export async function filterNewRows(
   { transaction }: MemberContext,
   rows: CustomerRow[],
 ): Promise<CustomerRow[]> {
-  // A subquery for each row is an index lookup even while an import makes the statistics stale.
-  const { rows: matches } = await sql<{ storedCount: number }>`
-    select case
-      when file_row.phone is null then (
-        select count(*) filter (where phone is null) from customers
-        where search_name = file_row.search_name
-      )
-      else (select count(*) from customers where phone = file_row.phone)
-    end as stored_count
-    from unnest(${rows.map((row) => row.phone)}::text[], ${rows.map((row) => row.searchName)}::text[])
-      with ordinality as file_row (phone, search_name, position)
-    order by position
-  `.execute(transaction);
+  const phones = rows.flatMap((row) => row.phone ?? []);
+  const searchNames = rows.filter((row) => row.phone === null).map((row) => row.searchName);
+  // Not a join: while the statistics show a business as empty, PostgreSQL would scan all of its
+  // customers for each row.
+  const customers = await transaction
+    .selectFrom('customers')
+    .select(['phone', 'searchName'])
+    .where(
+      sql<SqlBool>`phone = any(${phones}) or (phone is null and search_name = any(${searchNames}))`,
+    )
+    .execute();
+  const customersByKey = Map.groupBy(customers, getIdentityKey);
 
-  return rows.filter(({ phone, occurrenceNumber }, index) => {
-    const storedCount = matches[index]?.storedCount ?? 0;
-    const isRepeatedPhone = phone !== null && occurrenceNumber > 1;
-    return !isRepeatedPhone && occurrenceNumber > storedCount;
+  return rows.filter((row) => {
+    const storedCount = customersByKey.get(getIdentityKey(row))?.length ?? 0;
+    const isRepeatedPhone = row.phone !== null && row.occurrenceNumber > 1;
+    return !isRepeatedPhone && row.occurrenceNumber > storedCount;
   });
 }

@@ -7,11 +7,11 @@ import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { MemberIoContext } from '../../http/context.ts';
 import { filterNewRows } from './filter-new-rows.ts';
 import { insertNewRows } from './insert-new-rows.ts';
+import { parseUpload } from './parse-upload.ts';
 import type { CustomerRow } from './parser/parse-customer-rows.ts';
-import { runParserProcess } from './run-parser-process.ts';
 
 /** Intake waits for the business lock while a batch is written. */
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 1_000;
 const MAX_LISTED_ROW_COUNT = 100;
 
 /** Each batch commits separately. Repeating an interrupted import adds only the missing rows. */
@@ -19,7 +19,7 @@ export async function importCustomers(
   { business, runTenantTransaction }: MemberIoContext,
   { dryRun, importId, ...file }: ParsedInput<typeof importCustomersEndpoint>,
 ): Promise<CustomerImport> {
-  const { layout, customerRows, rejectedRows } = await runParserProcess({
+  const { layout, customerRows, rejectedRows } = await parseUpload({
     ...file,
     countryCode: business.countryCode,
   });

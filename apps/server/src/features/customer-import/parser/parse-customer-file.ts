@@ -14,11 +14,10 @@ import { findHeaderRow } from './find-header-row.ts';
 import { hasValues, listColumns, type SheetColumn } from './list-columns.ts';
 import { parseCustomerRows, type ParsedRows } from './parse-customer-rows.ts';
 import { readCsvRows } from './read-csv-rows.ts';
-import { readXlsxSheet } from './read-xlsx-sheet.ts';
+import { isZipArchive, readXlsxSheet } from './read-xlsx-sheet.ts';
 import type { SheetRow } from './sheet-row.ts';
 import { truncateCell } from './truncate-cell.ts';
 
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 /** Some Android document providers report a file name without its extension. */
 const TEXT_FILE_EXTENSIONS = ['.csv', '.tsv', '.txt', ''];
 
@@ -63,7 +62,7 @@ export async function parseCustomerFile(request: ParserRequest): Promise<ParsedF
 }
 
 async function readSheet({ content, fileName }: ParserRequest) {
-  if (ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length))) {
+  if (isZipArchive(content)) {
     return readXlsxSheet(content);
   }
   if (!TEXT_FILE_EXTENSIONS.includes(path.extname(fileName).toLowerCase())) {

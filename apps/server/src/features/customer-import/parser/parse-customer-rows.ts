@@ -16,6 +16,13 @@ export interface ParsedRows {
   rejectedRows: RejectedRow[];
 }
 
+export function getIdentityKey({
+  phone,
+  searchName,
+}: Pick<CustomerRow, 'phone' | 'searchName'>): string {
+  return phone ?? `name:${searchName}`;
+}
+
 export function parseCustomerRows(rows: SheetRow[], options: RowOptions): ParsedRows {
   const customerRows: CustomerRow[] = [];
   const rejectedRows: RejectedRow[] = [];
@@ -27,7 +34,7 @@ export function parseCustomerRows(rows: SheetRow[], options: RowOptions): Parsed
       continue;
     }
     const searchName = normalizeSearchText(result.name);
-    const identityKey = result.phone ?? `name:${searchName}`;
+    const identityKey = getIdentityKey({ phone: result.phone, searchName });
     const occurrenceNumber = (occurrenceCounts.get(identityKey) ?? 0) + 1;
     occurrenceCounts.set(identityKey, occurrenceNumber);
     customerRows.push({ ...result, rowNumber: row.rowNumber, searchName, occurrenceNumber });

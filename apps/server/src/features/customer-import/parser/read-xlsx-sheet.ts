@@ -6,7 +6,13 @@ import { createFileError } from './create-file-error.ts';
 import { countHeaderKinds, findHeaderRow } from './find-header-row.ts';
 import { createSheetRow, type SheetRow } from './sheet-row.ts';
 
-/** Reads the sheet whose header has the most recognized columns, or the first of several. */
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+
+export function isZipArchive(content: Uint8Array): boolean {
+  return ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length));
+}
+
+/** Reads the sheet with the most recognized headers. The first sheet wins a tie. */
 export async function readXlsxSheet(content: Uint8Array) {
   const sheets = (await readWorkbook(content))
     .map(({ sheet, data }) => ({ name: sheet, rows: convertRows(data) }))

@@ -11,9 +11,12 @@ export function runTenantTransaction<Result>(
   callback: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
+    // Statistics span all businesses, so PostgreSQL overestimates the groups of one business's report
+    // and starts a JIT compilation that takes longer than the query.
     await sql`
       select set_config('role', 'shoe_repair_tenant', true),
-             set_config('app.business_id', ${businessId}, true)
+             set_config('app.business_id', ${businessId}, true),
+             set_config('jit', 'off', true)
     `.execute(transaction);
     return callback(transaction);
   });

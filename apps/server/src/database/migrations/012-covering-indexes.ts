@@ -12,5 +12,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     drop index receipts_by_pickup_date;
     create index receipts_by_pickup_date on receipts (business_id, pickup_date) include (status)
       where status in ('open', 'ready');
+
+    -- For reports. The array itself can exceed the maximum size of an index row.
+    alter table receipts add column service_ids_hash bigint not null
+      generated always as (hash_array_extended(service_ids, 0)) stored;
+    drop index receipts_by_order_date;
+    create index receipts_by_order_date on receipts (business_id, order_date, number)
+      include (status, total, service_ids_hash);
   `.execute(database);
 }

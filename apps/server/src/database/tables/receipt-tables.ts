@@ -49,6 +49,8 @@ export interface ReceiptTables {
     balance: GeneratedAlways<number>;
     /** The distinct services of the items, denormalized so that a report does not read `items`. */
     serviceIds: Generated<string[]>;
+    /** For grouping in SQL only: its 64 bits exceed the precision of a number. */
+    serviceIdsHash: GeneratedAlways<number>;
     createdBy: string;
     createdAt: Timestamp;
     updatedAt: Timestamp;

@@ -2,6 +2,7 @@ import type { Report } from '@shoe-repair/contract/report';
 import type { DateRange } from '@shoe-repair/domain/date-range';
 import type { Language } from '@shoe-repair/domain/language';
 import { sumAmounts } from '@shoe-repair/domain/money';
+import { sql } from 'kysely';
 import type { MemberContext } from '../../http/context.ts';
 import { listServices } from '../catalog/list-services.ts';
 import { matchReceivable, matchReportReceipt } from './report-conditions.ts';
@@ -17,12 +18,12 @@ export async function summarizeReceipts(
   const groups = await context.transaction
     .selectFrom('receipts')
     .select(({ fn }) => [
-      'serviceIds',
+      selectGroupServiceIds().as('serviceIds'),
       fn.sum<number>('total').as('amount'),
       fn.countAll<number>().as('receiptCount'),
     ])
     .where(matchReportReceipt(range))
-    .groupBy('serviceIds')
+    .groupBy('serviceIdsHash')
     .execute();
   const { data: catalog } = await listServices(context, { language });
 
@@ -34,6 +35,14 @@ export async function summarizeReceipts(
     .filter((service) => service.receiptCount > 0)
     .sort((first, second) => second.receiptCount - first.receiptCount);
   return { jobValue: sumGroups(groups), services };
+}
+
+/** Reads the array from one receipt of the group, so that the scan itself is index-only. */
+function selectGroupServiceIds() {
+  return sql<string[]>`(
+    select service_ids from receipts as first_receipt
+    where first_receipt.number = min(receipts.number)
+  )`;
 }
 
 export async function summarizeReceivables({

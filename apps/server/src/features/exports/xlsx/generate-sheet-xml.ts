@@ -2,7 +2,7 @@ import { convertToMajorUnits } from '@shoe-repair/domain/money';
 import { STYLE_INDEXES } from './render-styles.ts';
 import { convertDateToSerial, convertTimestampToSerial } from './serial-date.ts';
 import type { CellValue, Column, ColumnType, Sheet, WorkbookOptions } from './sheet.ts';
-import { escapeText, SPREADSHEET_NAMESPACE } from './xml.ts';
+import { escapeText, SPREADSHEET_NAMESPACE, XML_DECLARATION } from './xml.ts';
 
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
@@ -21,7 +21,7 @@ export async function* generateSheetXml(
   { columns, rowBatches }: Sheet,
   options: WorkbookOptions,
 ): AsyncIterable<string> {
-  yield `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
+  yield `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}">
     <sheetViews>
       <sheetView workbookViewId="0" rightToLeft="${Number(options.isRightToLeft)}">
         <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>

@@ -1,9 +1,8 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { createZipWriter } from './create-zip-writer.ts';
 import { generateSheetXml } from './generate-sheet-xml.ts';
 import { getSheetPath, renderPackageParts } from './render-package-parts.ts';
 import type { Sheet, WorkbookOptions } from './sheet.ts';
-
-const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+import { XML_DECLARATION } from './xml.ts';
 
 /**
  * Returns an XLSX file. Rows are compressed as they arrive, because the XML of a large business
@@ -13,31 +12,12 @@ export async function writeWorkbook(
   sheets: Sheet[],
   options: WorkbookOptions,
 ): Promise<Uint8Array> {
-  const zipChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    // `chunk` is a view of a buffer as large as the uncompressed input, which the copy releases.
-    zipChunks.push(chunk.slice());
-  });
-
-  async function addXmlFile(filePath: string, xmlChunks: AsyncIterable<string> | string[]) {
-    const file = new ZipDeflate(filePath, { level: 2 });
-    zip.add(file);
-    file.push(Buffer.from(XML_DECLARATION));
-    for await (const xml of xmlChunks) {
-      file.push(Buffer.from(xml));
-    }
-    file.push(new Uint8Array(), true);
-  }
-
+  const zipWriter = createZipWriter();
   for (const [filePath, xml] of Object.entries(renderPackageParts(sheets, options))) {
-    await addXmlFile(filePath, [xml]);
+    await zipWriter.addFile(filePath, [XML_DECLARATION + xml]);
   }
   for (const [index, sheet] of sheets.entries()) {
-    await addXmlFile(`xl/${getSheetPath(index)}`, generateSheetXml(sheet, options));
+    await zipWriter.addFile(`xl/${getSheetPath(index)}`, generateSheetXml(sheet, options));
   }
-  zip.end();
-  return Buffer.concat(zipChunks);
+  return zipWriter.finishArchive();
 }

@@ -2,6 +2,7 @@ import type { Account, Membership, User } from '@shoe-repair/contract/account';
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import { createDatabase, type Database, type DatabaseTransaction } from '../database/database.ts';
 import type { ServerDependencies } from '../dependencies.ts';
+import { normalizeClientAddress } from './normalize-client-address.ts';
 import { createRateLimiter, type RateLimiter } from './rate-limiter.ts';
 
 export interface ServerContext extends Omit<ServerDependencies, 'pool'> {
@@ -50,7 +51,7 @@ export function createPublicContext(
   return {
     ...context,
     currentTime: context.getCurrentTime(),
-    clientAddress: request.ip,
+    clientAddress: normalizeClientAddress(request.ip),
     logger: request.log,
   };
 }

@@ -116,12 +116,19 @@ test.each(['', '/extra', '%zz'])('logs no token for a link with the suffix %j', 
   expect(server.logLines.join('')).not.toContain(token);
 });
 
-test('refuses the 61st request in a minute from one address', async () => {
-  const { token } = await createStatusLink();
-  await Promise.all(Array.from({ length: 60 }, () => requestStatusPage('unknown', '127.0.0.9')));
+test.each([
+  ['127.0.0.9', '127.0.0.9', 429],
+  ['2001:db8:0:1::a', '2001:db8:0:1::b', 429],
+  ['2001:db8:0:2::a', '2001:db8:0:3::a', 200],
+])(
+  'after 60 requests from %s, one from %s gets status %i',
+  async (address, nextAddress, expectedStatus) => {
+    const { token } = await createStatusLink();
+    await Promise.all(Array.from({ length: 60 }, () => requestStatusPage('unknown', address)));
 
-  expect((await requestStatusPage(token, '127.0.0.9')).status).toBe(429);
-});
+    expect((await requestStatusPage(token, nextAddress)).status).toBe(expectedStatus);
+  },
+);
 
 test('does not expire while the business holds the items', async () => {
   const { token } = await createStatusLink();

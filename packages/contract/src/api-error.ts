@@ -33,6 +33,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   payloadTooLarge: 413,
   rateLimited: 429,
   internalError: 500,
+  databaseUnavailable: 503,
   mailUnavailable: 503,
   billingUnavailable: 503,
   // The client raises these two itself: no response arrived, or it did not match the contract.

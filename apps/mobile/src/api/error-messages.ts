@@ -37,6 +37,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, MessageDescriptor> = {
   payloadTooLarge: msg`That is too large to send.`,
   rateLimited: msg`Too many attempts. Wait a while and try again.`,
   internalError: msg`Something went wrong. Try again.`,
+  databaseUnavailable: msg`Something went wrong. Try again.`,
   mailUnavailable: msg`The email could not be sent. Try again in a moment.`,
   billingUnavailable: msg`The payment service cannot be reached. Try again in a moment.`,
   networkUnavailable: msg`The server cannot be reached. Check your connection.`,

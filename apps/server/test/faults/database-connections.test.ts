@@ -56,7 +56,7 @@ test('the health check fails during an outage and recovers without a restart', a
   const outageStatus = await getHealthStatus(server);
   proxy.setMode('forward');
 
-  expect([outageStatus, await getHealthStatus(server)]).toEqual([500, 200]);
+  expect([outageStatus, await getHealthStatus(server)]).toEqual([503, 200]);
 });
 
 test('PostgreSQL is told to end a transaction that its replica has abandoned', async () => {

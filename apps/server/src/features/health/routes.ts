@@ -1,10 +1,5 @@
 import { getHealthEndpoint } from '@shoe-repair/contract/health';
-import { sql } from 'kysely';
 import { createPublicRoute } from '../../http/route.ts';
+import { getHealth } from './get-health.ts';
 
-export const healthRoutes = [
-  createPublicRoute(getHealthEndpoint, async ({ database }) => {
-    await sql`select 1`.execute(database);
-    return { status: 'ok' as const };
-  }),
-];
+export const healthRoutes = [createPublicRoute(getHealthEndpoint, getHealth)];

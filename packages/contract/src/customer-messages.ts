@@ -17,7 +17,7 @@ const customerMessageSchema = z.object({
     z.object({
       id: idSchema,
       number: z.int(),
-      /** Changes with the receipt's image. Unlike `version`, it covers photo uploads. */
+      /** Changes with the receipt's image. Unlike `version`, it covers uploads and settings. */
       revision: z.string(),
     }),
   ),

@@ -140,3 +140,14 @@ test('changes the revision when a photo is uploaded', async () => {
   const message = await getCustomerMessage(owner, [photoKey.receiptId]);
   expect(message.receipts[0].revision).not.toBe(earlierMessage.receipts[0].revision);
 });
+
+test('changes the revision when the receipt footer changes', async () => {
+  const owner = await createOwner(server);
+  const receipt = await createReceipt(owner);
+  const earlierMessage = await getCustomerMessage(owner, [receipt.id]);
+
+  await owner.callEndpoint(updateBusinessEndpoint, { receiptFooter: 'Thank you' });
+
+  const message = await getCustomerMessage(owner, [receipt.id]);
+  expect(message.receipts[0].revision).not.toBe(earlierMessage.receipts[0].revision);
+});

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
+import type { Business } from '@shoe-repair/contract/businesses';
 import type {
   CustomerMessage,
   getCustomerMessageEndpoint,
@@ -40,13 +41,13 @@ export async function getCustomerMessage(
     receipts: receipts.map((receipt) => ({
       id: receipt.id,
       number: receipt.number,
-      revision: getImageRevision(receipt),
+      revision: getImageRevision(business, receipt),
     })),
     pendingPhotoCount: photos.filter((photo) => !photo.isUploaded).length,
   };
 }
 
-function getImageRevision(receipt: ReceiptSummary): string {
+function getImageRevision(business: Business, receipt: ReceiptSummary): string {
   // `lastMessage` is not printed, and it changes while another app is reading the image file.
-  return hash('sha256', JSON.stringify({ ...receipt, lastMessage: null }), 'base64url');
+  return hash('sha256', JSON.stringify([business, { ...receipt, lastMessage: null }]), 'base64url');
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { listCustomersEndpoint } from '@shoe-repair/contract/customer-directory';
 import {
   eraseCustomerEndpoint,
@@ -6,12 +5,10 @@ import {
 } from '@shoe-repair/contract/customer-erasure';
 import { getCustomerMessageEndpoint } from '@shoe-repair/contract/customer-messages';
 import { listCustomerSuggestionsEndpoint } from '@shoe-repair/contract/customers';
-import {
-  correctReceiptCustomerEndpoint,
-  listReceiptsEndpoint,
-} from '@shoe-repair/contract/receipts';
+import { listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
 import { beforeEach, expect, test } from 'vitest';
 import { getBusinessRows } from '../support/business-rows.ts';
+import { listBusinessFiles } from '../support/cleanup.ts';
 import { readExport } from '../support/customer-files.ts';
 import { createCustomer, updateCustomer } from '../support/customers.ts';
 import { createDraft, listDrafts } from '../support/drafts.ts';
@@ -19,6 +16,7 @@ import { declarePhoto, uploadPhoto } from '../support/photos.ts';
 import { createReadyReceipt, setRackLocation } from '../support/pickup.ts';
 import {
   buildItemInput,
+  correctCustomer,
   createReceipt,
   editReceipt,
   getEventTypes,
@@ -48,12 +46,6 @@ beforeEach(async () => {
 
 function eraseCustomer() {
   return owner.callEndpoint(eraseCustomerEndpoint, { customerId: customer.id });
-}
-
-function listPhotoFiles() {
-  return Array.fromAsync(
-    server.dependencies.photoStorage.listFiles(`businesses/${owner.business.id}`),
-  );
 }
 
 test('previews the active receipts and the balance', async () => {
@@ -100,7 +92,7 @@ test('deletes the rows and files of photos', async () => {
   await eraseCustomer();
 
   expect((await getReceipt(owner, photoKey.receiptId)).items[0].photos).toEqual([]);
-  expect(await listPhotoFiles()).toEqual([]);
+  expect(await listBusinessFiles(owner)).toEqual([]);
 });
 
 test("keeps another customer's receipt, photo and draft", async () => {
@@ -115,7 +107,7 @@ test("keeps another customer's receipt, photo and draft", async () => {
     customer: namesake,
     notes: 'Rush',
   });
-  expect(await listPhotoFiles()).toHaveLength(2);
+  expect(await listBusinessFiles(owner)).toHaveLength(2);
   expect(await listDrafts(owner)).toMatchObject([{ customer: namesake }]);
 });
 
@@ -161,15 +153,7 @@ test('omits the greeting from a message', async () => {
 test.each([
   ['an edit of the customer', () => updateCustomer(owner, customer, { version: 2 })],
   ['a new receipt', () => createReceipt(owner, { customer: { id: customer.id } })],
-  [
-    'a correction from a receipt',
-    () =>
-      owner.callEndpoint(correctReceiptCustomerEndpoint, {
-        receiptId: receipt.id,
-        eventId: randomUUID(),
-        customer: CONTACT,
-      }),
-  ],
+  ['a correction from a receipt', () => correctCustomer(owner, receipt.id, CONTACT)],
 ])('rejects %s', async (_, sendRequest) => {
   await eraseCustomer();
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { correctReceiptCustomerEndpoint } from '@shoe-repair/contract/receipts';
 import { beforeEach, expect, test } from 'vitest';
 import { createCustomer, getCustomer, updateCustomer } from '../support/customers.ts';
-import { createReceipt } from '../support/receipts.ts';
+import { correctCustomer, createReceipt } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createOwner } from '../support/users.ts';
 
@@ -15,11 +14,7 @@ beforeEach(async () => {
 
 async function correctFromReceipt(customer, name) {
   const receipt = await createReceipt(owner, { customer: { id: customer.id } });
-  await owner.callEndpoint(correctReceiptCustomerEndpoint, {
-    receiptId: receipt.id,
-    eventId: randomUUID(),
-    customer: { name, phone: customer.phone },
-  });
+  await correctCustomer(owner, receipt.id, { name, phone: customer.phone });
 }
 
 test('normalizes the typed name, phone and notes', async () => {

@@ -1,11 +1,10 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { updateServiceEndpoint } from '@shoe-repair/contract/catalog';
 import { previewReceiptImageEndpoint } from '@shoe-repair/contract/receipt-images';
-import { correctReceiptCustomerEndpoint } from '@shoe-repair/contract/receipts';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { declarePhoto, uploadPhoto } from '../support/photos.ts';
-import { buildItemInput, createReceipt } from '../support/receipts.ts';
+import { buildItemInput, correctCustomer, createReceipt } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { getReceiptImage } from '../support/sharing.ts';
 import { createOwner } from '../support/users.ts';
@@ -21,8 +20,7 @@ async function countDistinctImages(owner, customerNames) {
   const { id: receiptId } = await createReceipt(owner);
   const imageHashes = new Set();
   for (const name of customerNames) {
-    const input = { receiptId, eventId: randomUUID(), customer: { name, phone: null } };
-    await owner.callEndpoint(correctReceiptCustomerEndpoint, input);
+    await correctCustomer(owner, receiptId, { name, phone: null });
     imageHashes.add(await getImageHash(owner, receiptId));
   }
   return imageHashes.size;

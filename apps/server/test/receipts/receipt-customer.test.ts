@@ -1,20 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { listCustomerSuggestionsEndpoint } from '@shoe-repair/contract/customers';
-import { correctReceiptCustomerEndpoint } from '@shoe-repair/contract/receipts';
-import { expect, test } from 'vitest';
-import { createReceipt } from '../support/receipts.ts';
+import { describe, expect, test } from 'vitest';
+import { createCustomer, updateCustomer } from '../support/customers.ts';
+import { createDraft } from '../support/drafts.ts';
+import { correctCustomer, createReceipt } from '../support/receipts.ts';
+import { getReport } from '../support/reports.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createEmployee, createOwner } from '../support/users.ts';
 
 const server = await setUpTestServer();
-
-function correctCustomer(member, receiptId, customer) {
-  return member.callEndpoint(correctReceiptCustomerEndpoint, {
-    receiptId,
-    eventId: randomUUID(),
-    customer,
-  });
-}
 
 test('three spellings of a phone select one customer and never rename them', async () => {
   const owner = await createOwner(server, { countryCode: 'TR' });
@@ -101,4 +94,51 @@ test('moves a receipt to another customer', async () => {
   const { customer } = await correctCustomer(owner, receipt.id, { id: otherReceipt.customer.id });
 
   expect(customer.name).toBe('Tom');
+});
+
+describe('the customer that a receipt was moved from', () => {
+  const MISTYPED_CONTACT = { name: 'Elif Demir', phone: '085 555 0174' };
+
+  async function moveReceipt(owner, receipt) {
+    const { id } = await createCustomer(owner, { phone: '085 555 0147' });
+    await correctCustomer(owner, receipt.id, { id });
+  }
+
+  async function countNewCustomers(owner) {
+    return (await getReport(owner, '2027-01-09')).newCustomerCount;
+  }
+
+  test('is deleted if the intake of that receipt created them', async () => {
+    const owner = await createOwner(server, { plan: 'premium' });
+    const receipt = await createReceipt(owner, { customer: MISTYPED_CONTACT });
+
+    await moveReceipt(owner, receipt);
+
+    expect(await countNewCustomers(owner)).toBe(1);
+  });
+
+  test('is kept if they existed before that receipt', async () => {
+    const owner = await createOwner(server, { plan: 'premium' });
+    await createCustomer(owner, MISTYPED_CONTACT);
+    server.clock.setTime('2027-01-09T10:01Z');
+    const receipt = await createReceipt(owner, { customer: MISTYPED_CONTACT });
+
+    await moveReceipt(owner, receipt);
+
+    expect(await countNewCustomers(owner)).toBe(2);
+  });
+
+  test.each([
+    ['another receipt', (owner, { id }) => createReceipt(owner, { customer: { id } })],
+    ['a draft', (owner, { id }) => createDraft(owner, { customer: { id } })],
+    ['notes', (owner, customer) => updateCustomer(owner, customer, { version: 1, notes: 'Suede' })],
+  ])('is kept if they have %s', async (_description, addRecord) => {
+    const owner = await createOwner(server, { plan: 'premium' });
+    const receipt = await createReceipt(owner, { customer: MISTYPED_CONTACT });
+    await addRecord(owner, receipt.customer);
+
+    await moveReceipt(owner, receipt);
+
+    expect(await countNewCustomers(owner)).toBe(2);
+  });
 });

@@ -3,6 +3,7 @@ import { addPaymentEndpoint, voidPaymentsEndpoint } from '@shoe-repair/contract/
 import {
   cancelReceiptEndpoint,
   changeReceiptStatusEndpoint,
+  correctReceiptCustomerEndpoint,
   createReceiptEndpoint,
   editReceiptEndpoint,
   getReceiptEndpoint,
@@ -73,6 +74,11 @@ export async function listReceiptNumbers(member, input = {}) {
 
 export function editReceipt(member, receipt, overrides) {
   return member.callEndpoint(editReceiptEndpoint, buildEditInput(receipt, overrides));
+}
+
+export function correctCustomer(member, receiptId, customer) {
+  const input = { receiptId, eventId: randomUUID(), customer };
+  return member.callEndpoint(correctReceiptCustomerEndpoint, input);
 }
 
 export function addPayment(member, receiptId, { amount, ...overrides }) {

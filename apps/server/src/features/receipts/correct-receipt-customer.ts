@@ -8,6 +8,7 @@ import { lockBusiness } from '../businesses/lock-business.ts';
 import { assertCustomerNotErased } from '../customers/erased-customer.ts';
 import { resolveCustomerId } from '../customers/resolve-customer-id.ts';
 import { updateCustomerContact } from '../customers/update-customer-contact.ts';
+import { deleteMistypedCustomer } from './delete-mistyped-customer.ts';
 import { getReceipt } from './get-receipt.ts';
 import { lockReceipt } from './lock-receipt.ts';
 import { insertReceiptEvent, isRepeatedRequest } from './receipt-events.ts';
@@ -31,6 +32,7 @@ export async function correctReceiptCustomer(
   if ('id' in input.customer) {
     const customerId = await resolveCustomerId(context, input.customer);
     await updateReceiptRow(context, receipt.id, { customerId });
+    await deleteMistypedCustomer(context, receipt);
     await insertReceiptEvent(context, receipt.id, { type: 'customerReassigned' }, request);
   } else {
     await updateCustomerContact(context, receipt.customer.id, input.customer);

@@ -1,5 +1,4 @@
 import { sumAmounts } from './money.ts';
-import type { ReceiptStatus } from './receipt-status.ts';
 
 export interface PricedItem {
   services: readonly { price: number }[];
@@ -22,14 +21,6 @@ export function calculatePriceAdjustment(item: PricedItem): number {
 
 export function calculateTotal(items: readonly PricedItem[]): number {
   return sumAmounts(items.map(calculateItemPrice));
-}
-
-export function calculateBalance(receipt: {
-  status: ReceiptStatus;
-  total: number;
-  paidAmount: number;
-}): number {
-  return receipt.status === 'cancelled' ? 0 : receipt.total - receipt.paidAmount;
 }
 
 /** The refund that must accompany a change of the total to `newTotal`. */

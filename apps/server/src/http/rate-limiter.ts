@@ -1,7 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { computeHmac } from '../compute-hmac.ts';
 
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_DAY = 86_400;
@@ -21,8 +21,7 @@ export interface RateLimiter {
 
 export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
   // The HMAC keeps emails and client addresses out of the table.
-  const getKey = (subject: string) =>
-    createHmac('sha256', secret).update(subject).digest('base64url');
+  const getKey = (subject: string) => computeHmac(secret, subject);
 
   return {
     async countRequest(limits, subject) {

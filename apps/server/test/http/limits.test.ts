@@ -113,6 +113,7 @@ test('names the limit of a JSON body', async () => {
   await expect(createReceipt(owner, { notes: 'x'.repeat(256 * 1024) })).rejects.toMatchObject({
     code: 'payloadTooLarge',
     message: 'body exceeds 262144 bytes',
+    details: { maxByteCount: 262_144 },
   });
 });
 

@@ -33,8 +33,8 @@ export function setRackLocation(member, receiptId, rackLocation, eventId = rando
   return member.callEndpoint(setRackLocationEndpoint, { receiptId, eventId, rackLocation });
 }
 
-export function recordMessageOpened(member, receiptId, channel) {
-  const input = { receiptId, eventId: randomUUID(), kind: 'ready', channel };
+export function recordMessageOpened(member, receiptId, channel, eventId = randomUUID()) {
+  const input = { receiptId, eventId, kind: 'ready', channel };
   return member.callEndpoint(recordMessageOpenedEndpoint, input);
 }
 

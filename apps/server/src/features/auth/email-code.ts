@@ -1,7 +1,8 @@
-import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@shoe-repair/contract/auth';
 import type { Language } from '@shoe-repair/domain/language';
+import { computeHmac } from '../../compute-hmac.ts';
 import type { Tables } from '../../database/database.ts';
 import { renderEmail, type EmailContent } from '../../html/render-email.ts';
 import type { PublicContext } from '../../http/context.ts';
@@ -94,7 +95,7 @@ export async function consumeEmailCode(
 }
 
 function computeCodeHmac(secret: string, { email, purpose }: EmailCodeKey, code: string): string {
-  return createHmac('sha256', secret).update(`${purpose}:${email}:${code}`).digest('base64url');
+  return computeHmac(secret, `${purpose}:${email}:${code}`);
 }
 
 function createInvalidCodeError(): ApiError {

@@ -1,5 +1,6 @@
-import { createHmac, hash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { addDaysToTime } from '@shoe-repair/domain/calendar-date';
+import { computeHmac } from '../../compute-hmac.ts';
 
 const MAX_IDLE_DAY_COUNT = 90;
 
@@ -8,9 +9,7 @@ export function deriveSessionToken(
   secret: string,
   { email, code, requestId }: { email: string; code: string; requestId: string },
 ): string {
-  return createHmac('sha256', secret)
-    .update(`session:${email}:${code}:${requestId}`)
-    .digest('base64url');
+  return computeHmac(secret, `session:${email}:${code}:${requestId}`);
 }
 
 export function hashSessionToken(token: string): string {

@@ -1,4 +1,4 @@
-import { sumAmounts } from '@shoe-repair/domain/money';
+import { sumServicePrices } from '@shoe-repair/domain/receipt-totals';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { MemberIoContext } from '../../http/context.ts';
 import { createI18n } from '../../i18n.ts';
@@ -35,7 +35,7 @@ async function selectBatch(receipts: ReceiptRangeQuery) {
       itemNumber: index + 1,
       description,
       serviceNames: services.map((service) => service.name).join(', '),
-      serviceTotal: sumAmounts(services.map((service) => service.price)),
+      serviceTotal: sumServicePrices({ services }),
       price,
     })),
   );

@@ -1,4 +1,4 @@
-import type { PaymentKind, PaymentMethod } from '@shoe-repair/domain/payment';
+import { getSignedAmount, type PaymentKind, type PaymentMethod } from '@shoe-repair/domain/payment';
 import type { NotNull } from 'kysely';
 import type { MemberIoContext } from '../../http/context.ts';
 import { createI18n } from '../../i18n.ts';
@@ -45,7 +45,7 @@ async function selectBatch(receipts: ReceiptRangeQuery) {
     .execute();
   return rows.flatMap(({ number, customer, payments }) =>
     payments.map((payment) => {
-      const signedAmount = payment.kind === 'refund' ? -payment.amount : payment.amount;
+      const signedAmount = getSignedAmount(payment);
       return {
         ...payment,
         receiptNumber: number,

@@ -2,7 +2,7 @@ import type { Page } from '@shoe-repair/contract/pagination';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { z } from 'zod';
 import { createPage, parseCursor } from '../../database/pagination.ts';
-import { addBalance, type selectReceiptSummaries } from './receipt-summary.ts';
+import { type selectReceiptSummaries } from './receipt-summary.ts';
 
 /** Returns one page of `receipts`, highest number first. */
 export async function getReceiptPage(
@@ -14,6 +14,5 @@ export async function getReceiptPage(
   if (previousNumber !== null) {
     query = query.where('number', '<', previousNumber);
   }
-  const rows = await query.execute();
-  return createPage(rows.map(addBalance), limit, ({ number }) => number);
+  return createPage(await query.execute(), limit, ({ number }) => number);
 }

@@ -3,18 +3,11 @@ import type { Receipt } from '@shoe-repair/contract/receipt';
 import type { NotNull } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { MemberContext } from '../../http/context.ts';
-import {
-  addBalance,
-  selectReceiptSummaries,
-  type ReceiptExpressionBuilder,
-} from './receipt-summary.ts';
+import { selectReceiptSummaries, type ReceiptExpressionBuilder } from './receipt-summary.ts';
 
 /** One statement, so that the balance and the payments come from the same snapshot. */
-export async function getReceipt(
-  { transaction }: MemberContext,
-  receiptId: string,
-): Promise<Receipt> {
-  const row = await selectReceiptSummaries(transaction)
+export function getReceipt({ transaction }: MemberContext, receiptId: string): Promise<Receipt> {
+  return selectReceiptSummaries(transaction)
     .select((receipt) => [
       selectPayments(receipt),
       selectEvents(receipt),
@@ -23,7 +16,6 @@ export async function getReceipt(
     ])
     .where('receipts.id', '=', receiptId)
     .executeTakeFirstOrThrow(() => new ApiError('notFound', `receipt ${receiptId} does not exist`));
-  return addBalance(row);
 }
 
 export function selectPayments(receipt: ReceiptExpressionBuilder) {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { createPage, cursorTimeSchema, parseCursor } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { addBalance, selectReceiptSummaries } from './receipt-summary.ts';
+import { selectReceiptSummaries } from './receipt-summary.ts';
 
 const sortKeySchema = z.tuple([cursorTimeSchema, z.int32()]);
 
@@ -22,6 +22,5 @@ export async function listReadyReceipts(
   if (previousSortKey) {
     query = query.where(sql`(ready_at, number)`, '>', sql`(${sql.join(previousSortKey)})`);
   }
-  const rows = await query.execute();
-  return createPage(rows.map(addBalance), limit, ({ readyAt, number }) => [readyAt, number]);
+  return createPage(await query.execute(), limit, ({ readyAt, number }) => [readyAt, number]);
 }

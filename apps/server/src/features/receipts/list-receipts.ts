@@ -11,7 +11,7 @@ import { assertPremium } from '../../http/access.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { listReadyReceipts } from './list-ready-receipts.ts';
 import { matchReceiptFilter } from './match-receipt-filter.ts';
-import { addBalance, selectReceiptSummaries } from './receipt-summary.ts';
+import { selectReceiptSummaries } from './receipt-summary.ts';
 import { searchReceiptNumbers } from './search-receipt-numbers.ts';
 
 /** The exact number match sorts first, so its sort key is above every receipt number. */
@@ -59,7 +59,7 @@ export async function listReceipts(
     rows.unshift(...(await exactMatch.execute()));
   }
 
-  return createPage(rows.map(addBalance), limit, ({ number }) =>
+  return createPage(rows, limit, ({ number }) =>
     number === exactNumber ? EXACT_MATCH_SORT_KEY : number,
   );
 }

@@ -1,4 +1,3 @@
-import { calculateBalance } from '@shoe-repair/domain/receipt-totals';
 import type { ReceiptStatus } from '@shoe-repair/domain/receipt-status';
 import type { ExpressionBuilder, NotNull } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -6,7 +5,7 @@ import type { DatabaseTransaction, Tables } from '../../database/database.ts';
 
 export type ReceiptExpressionBuilder = ExpressionBuilder<Tables, 'receipts'>;
 
-/** Selects numbered receipts. `addBalance` turns each row into a `ReceiptSummary`. */
+/** Selects numbered receipts in the shape of `ReceiptSummary`. */
 export function selectReceiptSummaries(transaction: DatabaseTransaction) {
   return transaction
     .selectFrom('receipts')
@@ -20,6 +19,7 @@ export function selectReceiptSummaries(transaction: DatabaseTransaction) {
       'receipts.notes',
       'receipts.total',
       'receipts.paidAmount',
+      'receipts.balance',
       'receipts.createdBy',
       'receipts.readyAt',
       'receipts.handedOverAt',
@@ -29,12 +29,6 @@ export function selectReceiptSummaries(transaction: DatabaseTransaction) {
     .select((receipt) => [selectCustomer(receipt), selectItems(receipt)])
     .where('receipts.number', 'is not', null)
     .$narrowType<{ number: NotNull; status: ReceiptStatus; customer: NotNull }>();
-}
-
-export function addBalance<Row extends Parameters<typeof calculateBalance>[0]>(
-  row: Row,
-): Row & { balance: number } {
-  return { ...row, balance: calculateBalance(row) };
 }
 
 export function selectCustomer(receipt: ReceiptExpressionBuilder) {

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { createPage, parseCursor } from '../../database/pagination.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { addBalance, selectReceiptSummaries } from '../receipts/receipt-summary.ts';
+import { selectReceiptSummaries } from '../receipts/receipt-summary.ts';
 import { matchReportReceipt } from './report-conditions.ts';
 
 const sortKeySchema = z.tuple([calendarDateSchema, z.int32()]);
@@ -30,6 +30,5 @@ export async function listReportReceipts(
       builder(builder.refTuple('orderDate', 'number'), '<', builder.tuple(...previousSortKey)),
     );
   }
-  const rows = await query.execute();
-  return createPage(rows.map(addBalance), limit, ({ orderDate, number }) => [orderDate, number]);
+  return createPage(await query.execute(), limit, ({ orderDate, number }) => [orderDate, number]);
 }

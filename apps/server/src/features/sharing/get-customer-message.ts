@@ -9,7 +9,7 @@ import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { buildStatusUrl } from '@shoe-repair/domain/status-link';
 import type { MemberIoContext } from '../../http/context.ts';
-import { addBalance, selectReceiptSummaries } from '../receipts/receipt-summary.ts';
+import { selectReceiptSummaries } from '../receipts/receipt-summary.ts';
 import { composeMessage } from './compose-message.ts';
 
 export async function getCustomerMessage(
@@ -23,7 +23,7 @@ export async function getCustomerMessage(
       .execute(),
   );
   const receipts = rows
-    .map((row) => ({ ...addBalance(row), statusUrl: buildStatusUrl(publicUrl, row.statusToken) }))
+    .map((row) => ({ ...row, statusUrl: buildStatusUrl(publicUrl, row.statusToken) }))
     .toSorted((first, second) => first.number - second.number);
 
   const customer = receipts[0]?.customer;

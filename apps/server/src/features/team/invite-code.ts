@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { INVITE_CODE_LENGTH } from '@shoe-repair/contract/team';
+import { computeHmac } from '../../compute-hmac.ts';
 import type { TenantKey } from '../../database/tables/column-types.ts';
 
 /** Omits I, L, O, U, V, 0 and 1, and the digits that resemble Z, S, G and B. */
@@ -14,5 +15,5 @@ export function deriveInviteCode(secret: string, { businessId, id }: TenantKey):
 
 /** Returns the value of `invites.code_hmac`, by which a typed code is looked up. */
 export function computeInviteCodeHmac(secret: string, inviteCode: string): string {
-  return createHmac('sha256', secret).update(`inviteCode:${inviteCode}`).digest('base64url');
+  return computeHmac(secret, `inviteCode:${inviteCode}`);
 }

@@ -35,7 +35,7 @@ test('takes a pair from Home to handover', async ({ page, server, openApp }) => 
   ).toBeVisible();
 });
 
-test('marks a job ready and opens its message in 2 taps', async ({
+test('marks a receipt ready and opens its message in 2 taps', async ({
   page,
   server,
   openApp,

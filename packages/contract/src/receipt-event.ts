@@ -10,7 +10,7 @@ export const EDITABLE_FIELDS = ['orderDate', 'pickupDate', 'notes', 'items'] as 
 
 const paymentFields = { amount: amountSchema, method: z.enum(PAYMENT_METHODS) };
 
-/** Stored as JSON. It holds no free text, so that history never contains personal data. */
+/** Stored as JSON. It holds no free text, so that an event never contains personal data. */
 const receiptChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('created') }),
   z.object({

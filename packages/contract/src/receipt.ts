@@ -47,7 +47,7 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.output<typeof paymentSchema>;
 
-/** A list row: the receipt without its payments, history and rework links. */
+/** A list row: the receipt without its payments, events and rework links. */
 export const receiptSummarySchema = z.object({
   id: idSchema,
   number: z.int(),

@@ -24,7 +24,7 @@ export function isDueFilter(filter: ReceiptFilter): boolean {
   return DUE_FILTERS.some((dueFilter) => dueFilter === filter);
 }
 
-/** `eventId` becomes the id of the history row, which makes the request safe to repeat. */
+/** `eventId` becomes the id of the receipt event, which makes the request safe to repeat. */
 const receiptChangeFields = { receiptId: idSchema, eventId: idSchema };
 
 /** Limits a status change to these items. By default it covers all that are not handed over. */

@@ -50,7 +50,7 @@ export function formatDateTime(
 
 /**
  * Accepts IANA `Area/Location` names and `UTC`. Offsets and abbreviations are rejected because
- * `Intl` and PostgreSQL interpret them differently.
+ * they are ambiguous or ignore daylight saving time.
  */
 export function isTimeZone(timeZone: string): boolean {
   try {

@@ -83,14 +83,14 @@ test('rejects the right code on the sixth attempt', async () => {
   await expect(submitCode(email, code)).rejects.toMatchObject({ code: 'invalidSignInCode' });
 });
 
-test('refuses a sixth code for one email within 10 minutes', async () => {
+test('rejects a sixth code for one email within 10 minutes', async () => {
   const email = generateEmail();
   await Promise.all(Array.from({ length: 5 }, () => requestCode(email)));
 
   await expect(requestCode(email)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 
-test('refuses a 61st code for one client address within 10 minutes', async () => {
+test('rejects a 61st code for one client address within 10 minutes', async () => {
   const client = createClient(server);
   await Promise.all(Array.from({ length: 60 }, () => requestCode(generateEmail(), client)));
 

@@ -96,22 +96,22 @@ test('deletes the rows and files of photos', async () => {
 });
 
 test("keeps another customer's receipt, photo and draft", async () => {
-  const namesake = { name: 'Elif Demir', phone: '+353855550148' };
-  const photoKey = await declarePhoto(owner, { customer: namesake, notes: 'Rush' });
+  const sameNameContact = { name: 'Elif Demir', phone: '+353855550148' };
+  const photoKey = await declarePhoto(owner, { customer: sameNameContact, notes: 'Rush' });
   await uploadPhoto(owner, photoKey);
-  await createDraft(owner, { customer: namesake });
+  await createDraft(owner, { customer: sameNameContact });
 
   await eraseCustomer();
 
   expect(await getReceipt(owner, photoKey.receiptId)).toMatchObject({
-    customer: namesake,
+    customer: sameNameContact,
     notes: 'Rush',
   });
   expect(await listBusinessFiles(owner)).toHaveLength(2);
-  expect(await listDrafts(owner)).toMatchObject([{ customer: namesake }]);
+  expect(await listDrafts(owner)).toMatchObject([{ customer: sameNameContact }]);
 });
 
-test('records one history event, however often it is requested', async () => {
+test('records one receipt event, however often it is requested', async () => {
   await eraseCustomer();
   await eraseCustomer();
 

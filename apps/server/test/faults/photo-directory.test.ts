@@ -10,7 +10,7 @@ test('an unwritable photo directory fails uploads only, until it is repaired', a
   const { environment, startServer } = await createDeployment();
   const owner = await createOwner(await startServer());
   const sendWorkload = await prepareWorkload(owner);
-  // File permissions do not stop root, but a file in the place of a directory stops every user.
+  // File permissions do not stop root, but a file at the directory's path stops every user.
   const blockingFilePath = path.join(environment.PHOTO_DIRECTORY, 'businesses');
 
   await fs.writeFile(blockingFilePath, '');

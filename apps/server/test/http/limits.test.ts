@@ -126,7 +126,7 @@ test.each(uploadCases)('%s names its limit to the API client', async (_title, sa
   });
 });
 
-test.each(uploadCases)('%s refuses 1 GB before the body is sent', async (_title, sample) => {
+test.each(uploadCases)('%s rejects 1 GB before the body is sent', async (_title, sample) => {
   const socket = await sendUploadHead(sample, 10 ** 9);
 
   const [response] = await once(socket, 'data');

@@ -74,7 +74,7 @@ test("an employee cannot void another member's payment", async () => {
 test.each([
   ['the payment alone, which would leave a negative paid amount', 0],
   ['the refund alone, which would leave more paid than the total', 1],
-])('refuses to void %s', async (_description, paymentIndex) => {
+])('rejects voiding %s', async (_description, paymentIndex) => {
   const owner = await createOwner(server);
   const receipt = await createRefundedReceipt(owner);
 

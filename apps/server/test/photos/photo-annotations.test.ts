@@ -50,7 +50,7 @@ describe('at intake', () => {
     expect(getFirstPhotoAnnotations(draft)).toEqual([SCUFF]);
   });
 
-  test('adds no history beyond the intake itself', async () => {
+  test('adds no event other than created', async () => {
     const owner = await createOwner(server, { plan: 'premium' });
     const draft = await createDraft(owner, { items: [buildAnnotatedItem(owner, [SCUFF])] });
 
@@ -67,7 +67,7 @@ describe('in an edit', () => {
     expect(getFirstPhotoAnnotations(editedReceipt)).toEqual([SCUFF]);
   });
 
-  test('records a removal in the history', async () => {
+  test('records a removal as an event', async () => {
     const { owner, item, receipt, photoKey } = await createAnnotatedReceipt([SCUFF]);
     const items = [{ ...item, photoAnnotations: { [photoKey.photoId]: [] } }];
 
@@ -106,7 +106,7 @@ describe('on a saved receipt', () => {
     await expect(request).rejects.toMatchObject({ code: 'permissionRequired' });
   });
 
-  test('records the counts of a change in the history', async () => {
+  test('records the counts of a change in its event', async () => {
     const { owner, photoKey } = await createAnnotatedReceipt([SCUFF, STAIN]);
 
     const { events } = await annotatePhoto(owner, photoKey, {
@@ -143,7 +143,7 @@ describe('on a saved receipt', () => {
     expect(getFirstPhotoAnnotations(receipt)).toEqual([]);
   });
 
-  test('refuses one of two concurrent writes with the same base', async () => {
+  test('rejects one of two concurrent writes with the same base', async () => {
     const { owner, photoKey } = await createAnnotatedReceipt([]);
 
     const results = await Promise.allSettled([
@@ -156,7 +156,7 @@ describe('on a saved receipt', () => {
     ]);
   });
 
-  test("refuses another receipt's photo", async () => {
+  test("rejects another receipt's photo", async () => {
     const { owner, photoKey } = await createAnnotatedReceipt([]);
     const { photoId } = await declarePhoto(owner);
 
@@ -179,7 +179,7 @@ describe('on a saved receipt', () => {
     ['a position outside the photo', [buildAnnotation({ x: 1.001 })]],
     ['an unknown kind', [buildAnnotation({ kind: 'hole' })]],
     ['a repeated id', [SCUFF, SCUFF]],
-  ])('refuses %s', async (_input, annotations) => {
+  ])('rejects %s', async (_input, annotations) => {
     const { owner, photoKey } = await createAnnotatedReceipt([]);
 
     const request = annotatePhoto(owner, photoKey, { annotations });

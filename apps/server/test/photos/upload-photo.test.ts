@@ -79,7 +79,7 @@ test.each([
     await createImage({ width: 8_000, height: 7_000 }).jpeg().toBuffer(),
     'payloadTooLarge',
   ],
-])('refuses %s and leaves the photo pending', async (_description, content, code) => {
+])('rejects %s and leaves the photo pending', async (_description, content, code) => {
   const owner = await createOwner(server);
   const photoKey = await declarePhoto(owner);
 
@@ -89,7 +89,7 @@ test.each([
   expect(receipt.items[0].photos).toMatchObject([{ isUploaded: false }]);
 });
 
-test('refuses a photo that the receipt does not declare', async () => {
+test('rejects a photo that the receipt does not declare', async () => {
   const owner = await createOwner(server);
   const { receiptId } = await declarePhoto(owner);
 

@@ -63,7 +63,7 @@ test.each(['en', 'ar'])('centers a pin on its point in language %s', async (lang
   }).toEqual({ x: expect.closeTo(0.2), y: expect.closeTo(0.7) });
 });
 
-test('prefers an annotated photo when an item has room for only one', () => {
+test('prefers an annotated photo when the budget is one photo per item', () => {
   const photos = [
     { id: 'plain', isUploaded: true, annotations: [] },
     { id: 'annotated', isUploaded: true, annotations: [buildAnnotation()] },

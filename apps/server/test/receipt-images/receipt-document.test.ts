@@ -92,7 +92,7 @@ test.each([
     ['Picked up Thu, 14 Jan', 'Still to pay'],
   ],
   [{ status: 'cancelled', balance: 0 }, ['Cancelled', 'Nothing left to pay']],
-])('words the status and the balance for %j', async (receiptOverrides, expectedLines) => {
+])('labels the status and the balance for %j', async (receiptOverrides, expectedLines) => {
   expect(await readReceiptLines(receiptOverrides)).toEqual(expect.arrayContaining(expectedLines));
 });
 

@@ -52,7 +52,7 @@ test('20 concurrent saves after number 41 get the numbers 42 to 61', async () =>
   ]);
 });
 
-test('a refused save leaves no gap in the numbers', async () => {
+test('a rejected save leaves no gap in the numbers', async () => {
   const owner = await createOwner(server);
   await expect(createReceipt(owner, { total: 100, paidAmount: 101 })).rejects.toMatchObject({
     code: 'overpayment',

@@ -15,7 +15,7 @@ import { createOwner, setPremiumUntil } from '../support/users.ts';
 
 const server = await setUpTestServer();
 
-test('the history names the edited fields', async () => {
+test('the event names the edited fields', async () => {
   const owner = await createOwner(server);
   const receipt = await createReceipt(owner);
 
@@ -43,7 +43,7 @@ test('a cut from 100 paid to a total of 80 records a refund of 20', async () => 
   });
 });
 
-test('a cut below the paid amount is refused without its refund', async () => {
+test('a cut below the paid amount is rejected without its refund', async () => {
   const owner = await createOwner(server);
   const receipt = await createReceipt(owner, { total: 10_000, paidAmount: 10_000 });
 

@@ -28,7 +28,7 @@ async function createOwnerWithReceipt() {
 }
 
 describe('item status', () => {
-  test('one ready item leaves the receipt open and is named in the history', async () => {
+  test('one ready item leaves the receipt open and is named in the event', async () => {
     const { owner, receipt } = await createOwnerWithReceipt();
 
     const result = await changeItemStatus(owner, receipt, [1], 'ready');

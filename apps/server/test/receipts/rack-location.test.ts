@@ -30,7 +30,7 @@ test.each([
   expect((await setRackLocation(owner, receipt.id, rackLocation)).rackLocation).toBe(expected);
 });
 
-test('a repeated request adds one history row', async () => {
+test('a repeated request adds one event', async () => {
   const owner = await createOwner(server);
   const receipt = await createReadyReceipt(owner);
   const eventId = randomUUID();

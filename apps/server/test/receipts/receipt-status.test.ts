@@ -16,7 +16,7 @@ import { createOwner } from '../support/users.ts';
 const server = await setUpTestServer();
 
 describe('ready and reopen', () => {
-  test('the history records who marked the receipt ready, and when', async () => {
+  test('the event records who marked the receipt ready, and when', async () => {
     const owner = await createOwner(server, { ownerName: 'Lena' });
     const { id } = await createReceipt(owner);
     server.clock.setTime('2027-01-11T15:00:00Z');
@@ -64,7 +64,7 @@ describe('handover', () => {
     ]);
   });
 
-  test('refuses a balance that was not confirmed', async () => {
+  test('rejects a balance that was not confirmed', async () => {
     const owner = await createOwner(server);
     const { id } = await createReceipt(owner, { total: 7_000 });
 
@@ -87,7 +87,7 @@ describe('handover', () => {
     ['reopening', (owner, receipt) => changeStatus(owner, receipt.id, 'open')],
     ['a second handover', (owner, receipt) => handOverReceipt(owner, receipt.id)],
     ['cancellation', cancelReceipt],
-  ])('is final and refuses %s', async (_description, changeReceipt) => {
+  ])('is final and rejects %s', async (_description, changeReceipt) => {
     const owner = await createOwner(server);
     const { id } = await createReceipt(owner, { total: 0 });
     const receipt = await handOverReceipt(owner, id);
@@ -132,7 +132,7 @@ describe('cancellation', () => {
     expect(await getReceipt(owner, receipt.id)).toEqual(receipt);
   });
 
-  test('is refused when another device has since taken a payment', async () => {
+  test('is rejected when another device has since taken a payment', async () => {
     const owner = await createOwner(server);
     const receipt = await createReceipt(owner);
     await addPayment(owner, receipt.id, { amount: 3_000 });

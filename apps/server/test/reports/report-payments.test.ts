@@ -17,7 +17,7 @@ import { createEmployee, createOwner } from '../support/users.ts';
 const server = await setUpTestServer();
 const TODAY = '2027-01-09';
 
-function collectAt(member, time, amount) {
+function recordPaymentAt(member, time, amount) {
   server.clock.setTime(time);
   return createReceipt(member, { total: amount, paidAmount: amount });
 }
@@ -101,15 +101,15 @@ test.each([
   ['Canada/East-Saskatchewan', '2027-01-10T01:30:00.000Z', 500],
 ])('in %s a payment of 500 at %s adds %i to 9 January', async (timeZone, time, expected) => {
   const owner = await createOwner(server, { plan: 'premium', timeZone });
-  await collectAt(owner, time, 500);
+  await recordPaymentAt(owner, time, 500);
 
   expect((await getReport(owner, '2027-01-09')).payments.collected.total).toBe(expected);
 });
 
 test("charts each day in the business's time zone, including days without payments", async () => {
   const owner = await createOwner(server, { plan: 'premium', timeZone: 'America/Mexico_City' });
-  await collectAt(owner, '2027-01-10T01:30Z', 500);
-  await collectAt(owner, '2027-01-11T06:00Z', 700);
+  await recordPaymentAt(owner, '2027-01-10T01:30Z', 500);
+  await recordPaymentAt(owner, '2027-01-11T06:00Z', 700);
 
   const { chart } = await getReport(owner, '2027-01-09', '2027-01-11');
 
@@ -129,7 +129,7 @@ test.each([
 
 test('charts ten years as 120 months', async () => {
   const owner = await createOwner(server, { plan: 'premium' });
-  await collectAt(owner, '2027-01-09T10:00Z', 500);
+  await recordPaymentAt(owner, '2027-01-09T10:00Z', 500);
 
   const { chart } = await getReport(owner, '2017-02-01', '2027-01-31');
 

@@ -31,7 +31,7 @@ test('a receipt message carries the business, number, pickup date and balance', 
   ]);
 });
 
-test('a ready message for a paid receipt asks for no money', async () => {
+test('a ready message for a paid receipt states no balance', async () => {
   const owner = await createOwner(server);
   const receipt = await createReceipt(owner, { total: 10_000, paidAmount: 10_000 });
   await changeStatus(owner, receipt.id, 'ready');
@@ -65,7 +65,7 @@ test('states the day of the handover in the business time zone', async () => {
   );
 });
 
-test('asks for no money on a cancelled receipt', async () => {
+test('states no balance for a cancelled receipt', async () => {
   const owner = await createOwner(server);
   const receipt = await cancelReceipt(owner, await createReceipt(owner, { total: 10_000 }));
 

@@ -7,7 +7,7 @@ import { createOwner } from '../support/users.ts';
 
 const server = await setUpTestServer();
 
-test('appends a history row with the kind and the channel', async () => {
+test('appends an event with the kind and the channel', async () => {
   const owner = await createOwner(server);
   const receipt = await createReceipt(owner);
 

@@ -61,7 +61,7 @@ test('concurrent copies of a request return the same member', async () => {
   expect(secondMember).toEqual(firstMember);
 });
 
-test('a member of another business is refused without using up the invite', async () => {
+test('a member of another business is rejected without using up the invite', async () => {
   const { inviteCode } = await createInvite(await createOwner(server));
 
   const request = joinBusiness(await createOwner(server), inviteCode);
@@ -70,7 +70,7 @@ test('a member of another business is refused without using up the invite', asyn
   expect(await joinBusiness(await signIn(server), inviteCode)).toHaveProperty('role', 'employee');
 });
 
-test('refuses even the right code after 10 wrong ones', async () => {
+test('rejects even the right code after 10 wrong ones', async () => {
   const { inviteCode } = await createInvite(await createOwner(server));
   const client = await signIn(server);
   await Promise.allSettled(Array.from({ length: 10 }, () => joinBusiness(client, '00000000')));

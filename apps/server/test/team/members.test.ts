@@ -66,7 +66,7 @@ test('a removed member cannot read a photo that they uploaded', async () => {
   });
 });
 
-test("a removed member's receipt, payment and history are unchanged", async () => {
+test("a removed member's receipt, payment and events are unchanged", async () => {
   const owner = await createOwner(server);
   const employee = await createEmployee(owner);
   const receipt = await createReceipt(employee, { paidAmount: 3_000 });

@@ -57,7 +57,7 @@ export interface ReceiptTables {
     readyAt: Timestamp | null;
     handedOverAt: Timestamp | null;
     rackLocation: string | null;
-    /** The latest `messageOpened` event, denormalized so that a list does not read the history. */
+    /** The latest `messageOpened` event, denormalized so that a list reads no events. */
     lastMessage: JSONColumnType<ReceiptSummary['lastMessage'], string | null, string | null>;
     /** The receipt that this one is a rework of. */
     originalReceiptId: string | null;

@@ -3,8 +3,8 @@ import type { ParsedInput } from '@shoe-repair/contract/endpoint';
 import type { Receipt } from '@shoe-repair/contract/receipt';
 import type { MemberContext } from '../../http/context.ts';
 import { lockBusiness } from '../businesses/lock-business.ts';
-import { issueReceipt } from '../receipts/create-receipt.ts';
 import { getReceipt } from '../receipts/get-receipt.ts';
+import { issueReceipt } from '../receipts/issue-receipt.ts';
 import { isRepeatedRequest } from '../receipts/receipt-events.ts';
 import { assertDraftVersion, findDraftRow } from './get-draft.ts';
 

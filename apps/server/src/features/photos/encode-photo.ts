@@ -36,7 +36,7 @@ export async function encodePhoto(content: Uint8Array): Promise<EncodedPhoto> {
   }
 }
 
-/** Reads the header only, so an oversized image is refused without being decoded. */
+/** Reads the header only, so an oversized image is rejected without being decoded. */
 async function assertAcceptedImage(content: Uint8Array): Promise<void> {
   const { format, width, height } = await sharp(content, { limitInputPixels: false }).metadata();
   if (!ACCEPTED_FORMATS.includes(format)) {

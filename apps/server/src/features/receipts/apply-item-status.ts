@@ -9,7 +9,7 @@ import { updateReceiptRow } from './update-receipt-row.ts';
 
 interface ItemStatusChange {
   status: ItemStatus;
-  /** Defaults to all active items, which the history records as a change of the whole receipt. */
+  /** Defaults to all active items, which is recorded as an event of the whole receipt. */
   itemIds?: string[];
 }
 

@@ -11,7 +11,7 @@ const EVENT_TYPE_BY_STATUS = {
   cancelled: 'cancelled',
 } as const;
 
-/** Moves a locked receipt to `status` and appends the history row. */
+/** Moves a locked receipt to `status` and inserts the receipt event. */
 export async function applyStatusTransition(
   context: MemberContext,
   receipt: { id: string; status: ReceiptStatus },

@@ -42,7 +42,7 @@ export async function joinBusiness(
         () => new ApiError('invalidInviteCode', 'inviteCode is wrong, expired, used or revoked'),
       );
     const details = { name, role: 'employee', permissions } as const;
-    // A removed member gets their former row back, so that their history stays theirs.
+    // A removed member gets their former row back, which their payments and events reference.
     const { id } = await transaction
       .insertInto('members')
       .values({ businessId, id: randomUUID(), userId: user.id, createdAt: currentTime, ...details })

@@ -7,7 +7,7 @@ import {
 } from '@shoe-repair/contract/drafts';
 import { createDraft } from '../../support/drafts.ts';
 
-const access = { role: 'member', plan: 'premium' };
+const DRAFT_ACCESS = { role: 'member', plan: 'premium' };
 
 async function createDraftKey(owner) {
   return { id: (await createDraft(owner)).id };
@@ -16,18 +16,18 @@ async function createDraftKey(owner) {
 export default [
   {
     endpoint: listDraftsEndpoint,
-    ...access,
+    ...DRAFT_ACCESS,
     async createInput(owner) {
       await createDraft(owner);
       return {};
     },
   },
-  { endpoint: getDraftEndpoint, ...access, createInput: createDraftKey },
-  { endpoint: saveDraftEndpoint, ...access, createInput: (owner) => createDraft(owner) },
+  { endpoint: getDraftEndpoint, ...DRAFT_ACCESS, createInput: createDraftKey },
+  { endpoint: saveDraftEndpoint, ...DRAFT_ACCESS, createInput: (owner) => createDraft(owner) },
   {
     endpoint: finishDraftEndpoint,
-    ...access,
+    ...DRAFT_ACCESS,
     createInput: (owner) => createDraft(owner, { paidAmount: 3_000 }),
   },
-  { endpoint: discardDraftEndpoint, ...access, createInput: createDraftKey },
+  { endpoint: discardDraftEndpoint, ...DRAFT_ACCESS, createInput: createDraftKey },
 ];

@@ -6,8 +6,9 @@ import { createDeletionCode, requestDeletion } from '../support/account-deletion
 import { simulateBillingAction } from '../support/billing.ts';
 import { getBusinessRows, listTenantTableNames } from '../support/business-rows.ts';
 import { listBusinessFiles, runCleanupAt } from '../support/cleanup.ts';
+import { createDraft } from '../support/drafts.ts';
 import { declarePhoto, uploadPhoto } from '../support/photos.ts';
-import { createReceipt, getReceipt } from '../support/receipts.ts';
+import { cancelReceipt, createReceipt, getReceipt } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createEmployee, createInvite, createOwner, removeEmployee } from '../support/users.ts';
 
@@ -22,6 +23,9 @@ async function populateBusiness(owner) {
   await createInvite(owner);
   await simulateBillingAction(owner, 'pay');
   await uploadPhoto(employee, await declarePhoto(employee, { paidAmount: 3_000 }));
+  const { id, customer } = await cancelReceipt(owner, await createReceipt(owner));
+  await createReceipt(owner, { originalReceipt: { id } });
+  await createDraft(owner, { customer: { id: customer.id } });
 }
 
 async function getStoredData(owner) {

@@ -11,6 +11,12 @@ async function requestCode(email, client = createClient(server)) {
   return server.mailer.getLatestCode(email.trim().toLowerCase());
 }
 
+/** The rate limiter reads the system clock, so this ends its 10-minute window in the database. */
+async function requestCodeInNewWindow(email) {
+  await server.database.deleteFrom('rateLimits').where('key', '^@', 'codesPerEmail').execute();
+  return requestCode(email);
+}
+
 function submitCode(email, code) {
   return createClient(server).callEndpoint(createSessionEndpoint, { email, code });
 }
@@ -95,6 +101,13 @@ test('rejects a 61st code for one client address within 10 minutes', async () =>
   await Promise.all(Array.from({ length: 60 }, () => requestCode(generateEmail(), client)));
 
   await expect(requestCode(generateEmail(), client)).rejects.toMatchObject({ code: 'rateLimited' });
+});
+
+test('rejects a 16th code for one email within a day', async () => {
+  const email = generateEmail();
+  await Array.fromAsync({ length: 15 }, () => requestCodeInNewWindow(email));
+
+  await expect(requestCodeInNewWindow(email)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 
 test('does not store the code', async () => {

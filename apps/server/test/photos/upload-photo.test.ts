@@ -3,10 +3,11 @@ import path from 'node:path';
 import { getPhotoEndpoint } from '@shoe-repair/contract/photos';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { createDraft } from '../support/drafts.ts';
 import { createImage, declarePhoto, uploadPhoto } from '../support/photos.ts';
 import { cancelReceipt, getReceipt } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
-import { createOwner } from '../support/users.ts';
+import { createOwner, setPremiumUntil } from '../support/users.ts';
 
 const server = await setUpTestServer();
 
@@ -119,4 +120,15 @@ test('accepts a declared upload after cancellation without changing the version'
     version,
     items: [{ photos: [{ isUploaded: true }] }],
   });
+});
+
+test("accepts a draft's declared upload after Premium expires", async () => {
+  const owner = await createOwner(server, { plan: 'premium' });
+  const photoId = randomUUID();
+  const { id: receiptId } = await createDraft(owner, { photoIds: [photoId] });
+  await setPremiumUntil(owner, null);
+
+  await uploadPhoto(owner, { receiptId, photoId });
+
+  expect(await getPhotoMetadata(owner, { receiptId, photoId })).toMatchObject({ width: 640 });
 });

@@ -3,6 +3,7 @@ import { updateServiceEndpoint } from '@shoe-repair/contract/catalog';
 import { previewReceiptImageEndpoint } from '@shoe-repair/contract/receipt-images';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { updateCustomer } from '../support/customers.ts';
 import { declarePhoto, uploadPhoto } from '../support/photos.ts';
 import { buildItemInput, correctCustomer, createReceipt } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
@@ -87,6 +88,16 @@ test.each([{ name: 'Deep cleaning' }, { listPrice: 9_900 }, { archived: true }])
     expect(await getImageHash(owner, receipt.id)).toBe(earlierHash);
   },
 );
+
+test("does not print the customer's notes", async () => {
+  const owner = await createOwner(server, { plan: 'premium' });
+  const receipt = await createReceipt(owner);
+  const earlierHash = await getImageHash(owner, receipt.id);
+
+  await updateCustomer(owner, receipt.customer, { version: 1, notes: 'Pays late' });
+
+  expect(await getImageHash(owner, receipt.id)).toBe(earlierHash);
+});
 
 test('scales a receipt with 50 items down to 4 megapixels', async () => {
   const owner = await createOwner(server, { plan: 'premium' });

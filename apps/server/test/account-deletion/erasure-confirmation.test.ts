@@ -101,3 +101,25 @@ test("one rejected email does not block another user's confirmation", async () =
 
   expect(getConfirmationSubjects(secondOwner)).toHaveLength(1);
 });
+
+test.each([
+  ['2027-01-23T09:59Z', 1],
+  ['2027-01-23T10:00Z', 0],
+])(
+  'at %s, an address that rejects every email is stored in %i rows',
+  async (time, expectedRowCount) => {
+    const owner = await createOwner(server);
+    await requestDeletion(owner);
+    const overrides = { mailer: { sendEmail: throwOutageError } };
+    await runCleanupAt(server, ERASURE_TIME, overrides);
+
+    await runCleanupAt(server, time, overrides);
+
+    const rows = await server.database
+      .selectFrom('pendingErasures')
+      .selectAll()
+      .where('email', '=', owner.email)
+      .execute();
+    expect(rows).toHaveLength(expectedRowCount);
+  },
+);

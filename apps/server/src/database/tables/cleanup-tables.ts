@@ -9,6 +9,7 @@ export interface CleanupTables {
     language: Language;
     erasedBusinessId: string | null;
     providerCustomerId: string | null;
+    erasedAt: Timestamp;
     nextAttemptAt: Timestamp;
   };
   /** Stored files that no row of `photos` referenced during the latest scan. */

@@ -1,3 +1,4 @@
+import { addDaysToTime } from '@shoe-repair/domain/calendar-date';
 import type { Selectable } from 'kysely';
 import type { Email } from '../../adapters/mailer.ts';
 import type { Tables } from '../../database/database.ts';
@@ -9,6 +10,8 @@ import { getBusinessDirectory } from '../photos/photo-path.ts';
 
 /** Keeps other replicas from an erasure in progress, and is the retry delay of a failed one. */
 const LEASE_MILLISECONDS = 30 * 60_000;
+/** A closed mailbox rejects every attempt, and its address must not stay stored indefinitely. */
+const CONFIRMATION_RETRY_DAY_COUNT = 7;
 
 type PendingErasure = Selectable<Tables['pendingErasures']>;
 
@@ -38,15 +41,29 @@ function acquireLease({ database, getCurrentTime }: CleanupContext, userId: stri
 
 /** The deletions are idempotent, and the email is sent only after both have succeeded. */
 async function completeErasure(context: CleanupContext, erasure: PendingErasure): Promise<void> {
-  const { database, photoStorage, billingProvider, mailer } = context;
+  const { database, photoStorage, billingProvider } = context;
   if (erasure.erasedBusinessId) {
     await photoStorage.deletePath(getBusinessDirectory(erasure.erasedBusinessId));
   }
   if (erasure.providerCustomerId) {
     await requireBillingProvider(billingProvider).deleteCustomer(erasure.providerCustomerId);
   }
-  await mailer.sendEmail(renderConfirmation(erasure));
+  await sendConfirmation(context, erasure);
   await database.deleteFrom('pendingErasures').where('userId', '=', erasure.userId).execute();
+}
+
+async function sendConfirmation(
+  { mailer, logger, currentTime }: CleanupContext,
+  erasure: PendingErasure,
+): Promise<void> {
+  try {
+    await mailer.sendEmail(renderConfirmation(erasure));
+  } catch (error) {
+    if (currentTime < addDaysToTime(new Date(erasure.erasedAt), CONFIRMATION_RETRY_DAY_COUNT)) {
+      throw error;
+    }
+    logger.error({ err: error }, `last confirmation attempt failed for user ${erasure.userId}`);
+  }
 }
 
 function renderConfirmation({ email, language, erasedBusinessId }: PendingErasure): Email {

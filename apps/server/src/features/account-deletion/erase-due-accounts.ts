@@ -54,6 +54,12 @@ async function eraseAccountRows(
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
   await transaction
     .insertInto('pendingErasures')
-    .values({ userId, ...user, ...erasedBusiness, nextAttemptAt: currentTime })
+    .values({
+      userId,
+      ...user,
+      ...erasedBusiness,
+      erasedAt: currentTime,
+      nextAttemptAt: currentTime,
+    })
     .execute();
 }

@@ -4,7 +4,11 @@ export default defineConfig({
   test: {
     projects: [
       {
-        test: { name: 'packages', include: ['packages/*/test/**/*.test.ts'], testTimeout: 30_000 },
+        test: {
+          name: 'unit',
+          include: ['{packages/*,scripts}/test/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
       },
       {
         test: {

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { listServicesEndpoint } from '@shoe-repair/contract/catalog';
 import { createReceiptEndpoint } from '@shoe-repair/contract/receipts';
 import { createReceipt } from '../../apps/server/test/support/receipts.ts';
@@ -42,6 +43,14 @@ export const scenarios: Scenario[] = [
         .locator('img[src^="blob:"], img[src^="data:"]')
         .nth(1)
         .waitFor();
+    },
+  },
+  {
+    name: 'quick-receipt-paid-in-full',
+    async run(context) {
+      await fillForm(context);
+      await context.page.getByRole('checkbox', { name: 'In full' }).click();
+      await expect(context.page.getByRole('radio', { name: 'Card' })).toBeInViewport({ ratio: 1 });
     },
   },
   {

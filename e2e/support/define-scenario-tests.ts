@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page, TestInfo } from '@playwright/test';
 import { MAIN_SCREEN_TAG, type Scenario } from './scenario.ts';
 import { test } from './test.ts';
+import { trackPhotoRequests } from './track-photo-requests.ts';
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
 
@@ -21,7 +22,9 @@ export async function defineScenarioTests(inspectPage: InspectPage) {
 function defineScenarioTest({ name, isMainScreen, run }: Scenario, inspectPage: InspectPage) {
   const tag = isMainScreen ? [MAIN_SCREEN_TAG] : [];
   test(name, { tag }, async ({ page, server, openApp, network, translate }, testInfo) => {
+    const { waitForPhotos } = trackPhotoRequests(page);
     await run({ page, server, openApp, network, translate });
+    await waitForPhotos();
     await waitForAssets(page);
     await inspectPage(page, testInfo);
   });

@@ -8,6 +8,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A phone tints selected text and keeps its color. */
+::selection {
+  background: rgb(0 122 255 / 20%);
+}
+
 /* A modal focuses its first control, which in a sheet is the full-window backdrop. */
 [role='dialog'] button:empty {
   outline: none;

@@ -18,7 +18,13 @@ function ScannerView({ onScan }: ScannerViewProps) {
       aria-label="Text of the QR code"
       placeholder="Preview: paste a status link"
       onChange={(event) => onScan(event.target.value)}
-      style={{ margin: 16, padding: 12, border: 0, borderRadius: 12 }}
+      style={{
+        margin: 16,
+        padding: 12,
+        border: 0,
+        borderRadius: 12,
+        font: '14px Inter_400Regular',
+      }}
     />
   );
 }

@@ -15,13 +15,13 @@ import { SPACING } from '../ui/tokens';
 
 type FormPhoneFieldProps<Values extends FieldValues, Output> = Pick<
   TextFieldProps,
-  'autoFocus' | 'enterKeyHint' | 'labelHidden' | 'onSubmitEditing' | 'submitBehavior'
+  'autoFocus' | 'enterKeyHint' | 'hint' | 'labelHidden' | 'onSubmitEditing' | 'submitBehavior'
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
 };
 
-/** A customer's phone. "No phone" sets the value to `null`, and typing undoes that. */
+/** A customer's phone. While it is empty, "No phone" sets it to `null`; typing undoes that. */
 export function FormPhoneField<Values extends FieldValues, Output>({
   control,
   name,
@@ -56,18 +56,21 @@ export function FormPhoneField<Values extends FieldValues, Output>({
       onBlur={onBlur}
       error={fieldState.error?.message}
       trailing={
-        <Chip
-          role="checkbox"
-          label={t`No phone`}
-          selected={hasNoPhone}
-          onPress={toggleNoPhone}
-          style={styles.chip}
-        />
+        !value && (
+          <Chip
+            role="checkbox"
+            label={t`No phone`}
+            selected={hasNoPhone}
+            onPress={toggleNoPhone}
+            style={[styles.chip, !hasNoPhone && styles.unselectedChip]}
+          />
+        )
       }
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chip: { maxWidth: '45%', marginEnd: -SPACING.md, borderWidth: 1, borderColor: colors.border },
+  chip: { maxWidth: '45%', marginEnd: -SPACING.md },
+  unselectedChip: { backgroundColor: colors.fill },
 }));

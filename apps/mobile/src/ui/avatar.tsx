@@ -7,8 +7,7 @@ import { useTheme } from './theme';
 import { RADIUS } from './tokens';
 
 const SIZES = {
-  small: { diameter: 40, variant: 'small' },
-  medium: { diameter: 44, variant: 'body' },
+  medium: { diameter: 40, variant: 'small' },
   large: { diameter: 76, variant: 'title' },
 } as const;
 

@@ -1,4 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from './icon';
@@ -8,6 +12,15 @@ import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { TONES, type Tone } from './tones';
 import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
+
+const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
 
 interface BannerProps {
   /** A short sentence set in semibold before `message`. */
@@ -30,7 +43,7 @@ export function Banner({ title, message, tone = 'info', icon, action, style }: B
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
-      {icon && <Icon icon={icon} color={foreground} />}
+      <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.content}>
         <Text variant="small" color={foreground}>
           {title !== undefined && (

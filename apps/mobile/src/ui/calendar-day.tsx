@@ -49,26 +49,32 @@ export function CalendarDay({
         styles.cell,
         isToday && !isSelected && styles.today,
         isSelected && styles.selected,
-        isEndpoint && styles.endpoint,
+        date === startDate && styles.rangeStart,
+        date === endDate && styles.rangeEnd,
         disabled && styles.disabled,
       ]}
     >
-      <Text
-        weight={isEndpoint || isToday ? 'semibold' : 'regular'}
-        color={isEndpoint ? 'onPrimary' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        {new Date(date).getUTCDate()}
-      </Text>
+      <View style={[styles.content, isEndpoint && styles.endpoint]}>
+        <Text
+          weight={isEndpoint || isToday ? 'semibold' : 'regular'}
+          color={isEndpoint ? 'onPrimary' : 'text'}
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {new Date(date).getUTCDate()}
+        </Text>
+      </View>
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  cell: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  content: { flexGrow: 1, justifyContent: 'center' },
   today: { borderRadius: RADIUS.chip, backgroundColor: colors.fill },
   selected: { backgroundColor: colors.accentSubtle },
+  rangeStart: { borderTopStartRadius: RADIUS.chip, borderBottomStartRadius: RADIUS.chip },
+  rangeEnd: { borderTopEndRadius: RADIUS.chip, borderBottomEndRadius: RADIUS.chip },
   endpoint: { borderRadius: RADIUS.chip, backgroundColor: colors.primary },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   },
   text: { gap: SPACING.sm, width: '100%', maxWidth: 360 },
   message: { paddingHorizontal: SPACING.lg },
-  action: { paddingHorizontal: SPACING.xl },
+  action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

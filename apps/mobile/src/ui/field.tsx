@@ -15,8 +15,9 @@ interface FieldProps {
 }
 
 export function Field({ label, error, hint, style, children }: FieldProps) {
+  const hasMessage = Boolean(error) || hint !== undefined;
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, hasMessage && styles.withMessage, style]}>
       {label !== undefined && (
         <Text variant="small" weight="semibold" color="textMuted" style={styles.caption}>
           {label}
@@ -35,5 +36,6 @@ export function Field({ label, error, hint, style, children }: FieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  withMessage: { paddingBottom: SPACING.xs },
   caption: { paddingHorizontal: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FieldErrorContext } from './field-error-context';
+import { FormScrollContext } from './form-scroll-context';
 import { ScreenContext } from './screen-context';
 import { useCanPinFooter } from './use-can-pin-footer';
 import { useContentStyle } from './use-content-style';
@@ -39,7 +40,9 @@ export function FormScrollView({
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={[baseContentStyle, contentStyle]}>
-        <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
+        <FormScrollContext value={scrollViewRef}>
+          <FieldErrorContext value={registerErrorView}>{children}</FieldErrorContext>
+        </FormScrollContext>
       </View>
     </KeyboardAwareScrollView>
   );

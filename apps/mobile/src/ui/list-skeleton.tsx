@@ -20,7 +20,7 @@ export function ListSkeleton({ rowCount = 5, leading = 'none' }: ListSkeletonPro
           <View key={index} style={rowStyles.container}>
             <View style={rowStyles.content}>
               {leading === 'photo' && <Skeleton width={64} height={64} radius={RADIUS.photo} />}
-              {leading === 'avatar' && <Skeleton width={44} height={44} radius={RADIUS.full} />}
+              {leading === 'avatar' && <Skeleton width={40} height={40} radius={RADIUS.full} />}
               <View style={styles.lines}>
                 <Skeleton width={index % 2 === 0 ? '62%' : '48%'} />
                 <Skeleton width="34%" height={12} />

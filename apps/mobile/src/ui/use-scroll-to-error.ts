@@ -3,7 +3,7 @@ import type { ViewInstance } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** Room above an error for its field's label and input. */
-const FIELD_CLEARANCE = 140;
+const FIELD_CLEARANCE = 160;
 
 function measureTop(view: ViewInstance, ancestor: ViewInstance): Promise<number> {
   return new Promise((resolve) => {

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { getAccountEndpoint } from '@shoe-repair/contract/account';
 import { createApiClient } from '@shoe-repair/contract/api-client';
 import { createSessionEndpoint, createSignInCodeEndpoint } from '@shoe-repair/contract/auth';
@@ -21,7 +21,7 @@ export const BUSINESS_INPUT = {
 };
 
 export function generateEmail() {
-  return `${randomUUID()}@example.com`;
+  return `user-${randomBytes(5).toString('hex')}@example.com`;
 }
 
 /** Each client reports its own address, so that tests do not share a rate limit. */

@@ -10,7 +10,7 @@ export function ProfileRow() {
   return (
     <>
       <ListRow
-        leading={<Avatar name={member.name} size="small" accent />}
+        leading={<Avatar name={member.name} accent />}
         title={member.name}
         subtitle={user.email}
         onPress={() => setIsEditing(true)}

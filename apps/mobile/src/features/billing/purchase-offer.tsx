@@ -1,6 +1,5 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import { formatAmount } from '@shoe-repair/domain/money';
-import Info from 'lucide-react-native/icons/info';
 import { SaveButton } from '../../forms/save-button';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
@@ -22,7 +21,6 @@ export function PurchaseOffer() {
   if (!monthlyPrice) {
     return (
       <Banner
-        icon={Info}
         title={t`Purchases are unavailable.`}
         message={t`Premium cannot be bought in the app right now.`}
       />

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { PagedList } from '../../api/paged-list';
-import { EmptyState } from '../../ui/empty-state';
+import { CenteredEmptyState } from '../../ui/centered-empty-state';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { Illustration } from '../../ui/illustration';
 import { ListSkeleton } from '../../ui/list-skeleton';
@@ -37,9 +37,9 @@ export function DraftList() {
         estimatedItemSize={96}
         hasFloatingAction
         onRefresh={query.refetch}
-        skeleton={<ListSkeleton rowCount={3} />}
+        skeleton={<ListSkeleton rowCount={3} leading="photo" />}
         empty={
-          <EmptyState
+          <CenteredEmptyState
             illustration={<Illustration pictures={['womansBoot', 'handbag', 'briefcase']} />}
             title={t`No drafts`}
             message={t`A step receipt that is not finished waits here for anyone on the team.`}

@@ -26,7 +26,6 @@ export function ExportFileRow({ kind, icon, title, subtitle }: ExportFileRowProp
       trailing={
         <IconButton
           icon={Download}
-          variant="primary"
           label={t({
             message: `Export: ${title}`,
             comment: 'A button. title is Customers, Receipts or Payments',

@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { createBusinessEndpoint } from '@shoe-repair/contract/businesses';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { FormProvider } from 'react-hook-form';
 import { useDependencies } from '../../app-dependencies';
 import { FormSelectField } from '../../forms/form-select-field';
@@ -34,6 +36,7 @@ export function CreateBusinessForm({ regions }: { regions: Regions }) {
           control={form.control}
           name="name"
           label={t`Business name`}
+          icon={Store}
           autoCapitalize="words"
           enterKeyHint="next"
           submitBehavior="submit"
@@ -43,6 +46,7 @@ export function CreateBusinessForm({ regions }: { regions: Regions }) {
           control={form.control}
           name="ownerName"
           label={t`Your name`}
+          icon={UserRound}
           autoCapitalize="words"
           autoComplete="name"
           enterKeyHint="done"

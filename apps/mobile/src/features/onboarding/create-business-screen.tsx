@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import { QueryView } from '../../api/query-view';
-import { ListSkeleton } from '../../ui/list-skeleton';
+import { FormSkeleton } from '../../ui/form-skeleton';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { CreateBusinessForm } from './create-business-form';
 import { useRegionsQuery } from './onboarding-queries';
 
@@ -12,16 +11,11 @@ export function CreateBusinessScreen() {
   const { t } = useLingui();
   const router = useRouter();
   const regionsQuery = useRegionsQuery();
-  const skeleton = (
-    <ScreenScrollView>
-      <ListSkeleton leading="none" />
-    </ScreenScrollView>
-  );
 
   return (
     <Screen>
       <ScreenHeader title={t`Create a business`} onBack={() => router.back()} />
-      <QueryView query={regionsQuery} skeleton={skeleton}>
+      <QueryView query={regionsQuery} skeleton={<FormSkeleton />}>
         {(regions) => <CreateBusinessForm regions={regions} />}
       </QueryView>
     </Screen>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { joinBusinessEndpoint } from '@shoe-repair/contract/team';
 import { useRouter } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { FormTextField } from '../../forms/form-text-field';
 import { SaveButton } from '../../forms/save-button';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
@@ -41,6 +42,7 @@ export function JoinBusinessScreen() {
           control={form.control}
           name="name"
           label={t`Your name`}
+          icon={UserRound}
           hint={t`Your team sees it in the history of each receipt.`}
           autoCapitalize="words"
           autoComplete="name"

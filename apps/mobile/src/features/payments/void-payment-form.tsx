@@ -82,7 +82,7 @@ export function VoidPaymentForm({
         />
       )}
       <FormTextField control={form.control} name="reason" label={t`Reason`} enterKeyHint="done" />
-      <ChipRow>
+      <ChipRow wrap>
         {commonReasons.map((reason) => (
           <Chip
             key={reason}

@@ -92,5 +92,5 @@ export function ItemPhotoGrid({ receiptId, item }: ItemPhotoGridProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
+  container: { gap: SPACING.sm, marginBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { Trans, useLingui } from '@lingui/react/macro';
+import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@shoe-repair/contract/api-error';
 import {
   customerContactSchema,
@@ -21,7 +21,6 @@ import { useFormat } from '../../i18n/use-format';
 import { useMembership } from '../../session/membership-context';
 import { Footer } from '../../ui/footer';
 import { FormScrollView } from '../../ui/form-scroll-view';
-import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { useReceiptMutation } from '../receipts/use-receipt-mutation';
 import { MoveReceiptSheet } from './move-receipt-sheet';
@@ -67,10 +66,11 @@ export function CorrectCustomerForm({ receipt }: { receipt: ReceiptSummary }) {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('phone')}
         />
-        <FormPhoneField control={form.control} name="phone" />
-        <Text variant="small" color="textMuted">
-          <Trans>The correction applies to all of this customer's receipts.</Trans>
-        </Text>
+        <FormPhoneField
+          control={form.control}
+          name="phone"
+          hint={t`The correction applies to all of this customer's receipts.`}
+        />
       </FormScrollView>
       <Footer>
         <SaveButton

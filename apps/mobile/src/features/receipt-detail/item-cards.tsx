@@ -34,8 +34,8 @@ export function ItemCards({ receipt, onHandOverItem }: ItemCardsProps) {
               status={tracksItems ? item.status : null}
             />
           )}
-          <ItemPhotoGrid receiptId={receipt.id} item={item} />
           {item.description !== null && <Text weight="semibold">{item.description}</Text>}
+          <ItemPhotoGrid receiptId={receipt.id} item={item} />
           <PriceLines item={item} />
           {tracksItems && isActiveStatus(item.status) && (
             <ItemActions

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { QueryView } from '../../api/query-view';
@@ -28,6 +29,7 @@ interface ReceiptDetailProps {
 }
 
 export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
+  const { t } = useLingui();
   const query = useReceiptQuery(receiptId);
   const queryClient = useQueryClient();
   const refetchReceipts = useRefetchReceipts();
@@ -79,7 +81,11 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
           receipt={receipt}
           onAddPayment={() => setOpenSheet({ name: 'addPayment', receipt })}
         />
-        <QueryView query={completeQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        <QueryView
+          query={completeQuery}
+          sectionTitle={t`History`}
+          skeleton={<ListSkeleton rowCount={2} />}
+        >
           {({ payments, events }) => (
             <>
               <PaymentList

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { use } from 'react';
 import { useController } from 'react-hook-form';
 import { AmountField } from '../../forms/amount-field';
 import { useFormat } from '../../i18n/use-format';
 import { Chip } from '../../ui/chip';
+import { FormScrollContext } from '../../ui/form-scroll-context';
 import { PaymentMethodPicker } from '../payments/payment-method-picker';
 import { useFormTotal } from './use-form-total';
 import { useReceiptFormContext } from './use-receipt-form';
@@ -23,6 +25,7 @@ function PaymentAmountField() {
   const { t } = useLingui();
   const format = useFormat();
   const total = useFormTotal();
+  const scrollViewRef = use(FormScrollContext);
   const { control } = useReceiptFormContext();
   const {
     field: { ref, value: amountText, onChange: setAmountText },
@@ -40,6 +43,8 @@ function PaymentAmountField() {
   function toggleInFull() {
     setIsInFull(!isInFull);
     setAmountText('');
+    // The payment method is the last field, and the footer may hide it.
+    scrollViewRef.current?.scrollToEnd();
   }
 
   return (

@@ -66,7 +66,9 @@ export function MessageCard({ text, onChangeText }: MessageCardProps) {
         />
       ) : (
         <Pressable accessibilityHint={t`Edit message`} onPress={() => setIsEditing(true)}>
-          <Text style={{ writingDirection: direction }}>{text}</Text>
+          <Text variant="small" style={{ writingDirection: direction }}>
+            {text}
+          </Text>
         </Pressable>
       )}
     </Card>

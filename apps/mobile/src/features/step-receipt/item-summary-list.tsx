@@ -37,7 +37,7 @@ export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSu
                 receiptId={draftId}
                 photoId={photoId}
                 isUploaded={savedPhotos.find((photo) => photo.id === photoId)?.isUploaded}
-                size={44}
+                size={40}
               />
             }
             title={description ? `${itemIndex + 1} · ${description}` : formatItemTitle(itemIndex)}

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Customer } from '@shoe-repair/contract/customer-directory';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
@@ -14,7 +13,6 @@ export function ConflictBanner({ customer }: { customer: Customer }) {
     <>
       <Banner
         tone="warning"
-        icon={TriangleAlert}
         message={t`The details below were saved in the meantime. Save again to replace them with yours.`}
       />
       <Card>

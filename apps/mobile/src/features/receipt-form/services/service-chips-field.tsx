@@ -31,7 +31,7 @@ export function ServiceChipsField({ itemIndex }: { itemIndex: number }) {
     </>
   );
   return (
-    <QueryView query={useServicesQuery()} skeleton={skeleton}>
+    <QueryView query={useServicesQuery()} sectionTitle={t`Services`} skeleton={skeleton}>
       {(catalog) => <ServiceChips itemIndex={itemIndex} catalog={catalog} />}
     </QueryView>
   );

@@ -32,7 +32,7 @@ export function MemberSection({ report: { members }, range }: ReportSectionProps
         {members.map(({ id, name, net }) => (
           <ListRow
             key={id}
-            leading={!isNarrow && <Avatar name={name ?? ''} size="small" />}
+            leading={!isNarrow && <Avatar name={name ?? ''} />}
             title={name ?? t`Former employee`}
             subtitle={formatMethodLines(net)}
             value={formatAmount(net.total)}

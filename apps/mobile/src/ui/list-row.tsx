@@ -42,10 +42,16 @@ export function ListRow({
   destructive = false,
   disabled = false,
 }: ListRowProps) {
-  const canWrap = useIsLargeText() && Boolean(trailing);
+  const isLargeText = useIsLargeText();
+  const canWrap = isLargeText && Boolean(trailing);
   const contentStyle = [rowStyles.content, canWrap && rowStyles.wideContent];
   const valueText = value !== undefined && (
-    <Text weight={valueColor === 'textMuted' ? 'regular' : 'semibold'} color={valueColor} tabular>
+    <Text
+      weight={valueColor === 'textMuted' ? 'regular' : 'semibold'}
+      color={valueColor}
+      align={isLargeText ? 'start' : 'end'}
+      tabular
+    >
       {value}
     </Text>
   );

@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  container: { flexDirection: 'row', gap: SPACING.sm },
   group: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

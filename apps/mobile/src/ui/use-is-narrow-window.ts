@@ -1,8 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
-const REGULAR_PHONE_WIDTH = 375;
+import { useWindowSizeClass } from './use-window-size-class';
+
+/** A tablet holds the navigation rail and two columns, each as wide as a regular phone. */
+const REGULAR_WIDTHS = { phone: 375, tablet: 850 };
 
 /** On a narrow window, a row shrinks or omits its leading picture to leave width for its text. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < REGULAR_PHONE_WIDTH;
+  const sizeClass = useWindowSizeClass();
+  return useWindowDimensions().width < REGULAR_WIDTHS[sizeClass];
 }

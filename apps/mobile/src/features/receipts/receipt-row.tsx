@@ -10,7 +10,6 @@ import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useLargeTextStyle } from '../../ui/use-large-text-style';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ReceiptThumbnail } from '../photos/receipt-thumbnail';
 import { BalanceLabel } from './balance-label';
 import { DueBadge } from './due-badge';
@@ -20,8 +19,6 @@ import { ItemSummaryLabel } from './item-summary-label';
 import { NextActionButton } from './next-action-button';
 import { ReceiptStatusBadge } from './receipt-status-badge';
 import { ReminderRowFooter } from './reminder-row-footer';
-
-const NARROW_THUMBNAIL_SIZE = 48;
 
 interface ReceiptRowProps {
   receipt: ReceiptSummary;
@@ -44,7 +41,6 @@ export const ReceiptRow = memo(function ReceiptRow({
 }: ReceiptRowProps) {
   const { t } = useLingui();
   const styles = useStyles();
-  const isNarrow = useIsNarrowWindow();
   const largeTextStyle = useLargeTextStyle();
   const hasNextAction = isActiveStatus(receipt.status);
   return (
@@ -55,7 +51,7 @@ export const ReceiptRow = memo(function ReceiptRow({
           onPress={() => onOpen(receipt.id)}
           style={[rowStyles.content, styles.content, hasNextAction && styles.contentBeforeAction]}
         >
-          <ReceiptThumbnail receipt={receipt} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
+          <ReceiptThumbnail receipt={receipt} />
           <View style={styles.lines}>
             <View style={styles.line}>
               <Tag label={receipt.number} />

@@ -19,7 +19,7 @@ test('a service is added, archived and restored', async ({ page, server, openApp
   await expect(serviceRow).toBeVisible();
 });
 
-test('list prices keep their figures when the currency changes', async ({
+test('list prices keep their major units when the currency changes', async ({
   page,
   server,
   openApp,

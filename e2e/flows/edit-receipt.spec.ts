@@ -30,7 +30,7 @@ test('cutting a paid total from 100 to 80 records a refund of 20', async ({
   });
 });
 
-test('an edit older than a cancellation is refused and keeps the typed input', async ({
+test('an edit older than a cancellation is rejected and keeps the typed input', async ({
   page,
   server,
   openApp,

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openPhotoViewer } from '../support/open-photo-viewer.ts';
+import { getPhotoBounds } from '../support/photo-annotations.ts';
 import { pinchOutward } from '../support/pinch-outward.ts';
 import { test } from '../support/test.ts';
 
@@ -12,8 +13,8 @@ async function dragHorizontally(page, distance) {
   await page.mouse.up();
 }
 
-async function getFirstPhotoBounds(page) {
-  const { x, width } = await page.getByRole('dialog').locator('img').first().boundingBox();
+async function getRoundedPhotoBounds(page) {
+  const { x, width } = await getPhotoBounds(page);
   return { x: Math.round(x), width: Math.round(width) };
 }
 
@@ -30,22 +31,22 @@ test('moves to the next photo on a swipe to the left', async ({ page }) => {
 test('zooms in on a double tap', async ({ page }) => {
   await page.mouse.dblclick(CENTER.x, CENTER.y);
 
-  await expect.poll(() => getFirstPhotoBounds(page)).toMatchObject({ width: 975 });
+  await expect.poll(() => getRoundedPhotoBounds(page)).toMatchObject({ width: 975 });
 });
 
 test('zooms in on a pinch', async ({ page }) => {
   await pinchOutward(page, CENTER);
 
-  await expect.poll(async () => (await getFirstPhotoBounds(page)).width).toBeGreaterThan(600);
+  await expect.poll(async () => (await getRoundedPhotoBounds(page)).width).toBeGreaterThan(600);
 });
 
 test('pans a zoomed photo to its edge instead of changing the photo', async ({ page }) => {
   await page.mouse.dblclick(CENTER.x, CENTER.y);
-  await expect.poll(() => getFirstPhotoBounds(page)).toMatchObject({ width: 975 });
+  await expect.poll(() => getRoundedPhotoBounds(page)).toMatchObject({ width: 975 });
 
   await dragHorizontally(page, -380);
 
-  await expect.poll(() => getFirstPhotoBounds(page)).toEqual({ x: -585, width: 975 });
+  await expect.poll(() => getRoundedPhotoBounds(page)).toEqual({ x: -585, width: 975 });
 });
 
 test.describe('in Arabic', () => {

@@ -5,7 +5,11 @@ import { changeStatus, createReceipt } from '../../apps/server/test/support/rece
 import { createEmployee, createOwner } from '../../apps/server/test/support/users.ts';
 import { test } from '../support/test.ts';
 
-test("a colleague's change appears when Home regains focus", async ({ page, server, openApp }) => {
+test("another member's change appears when Home regains focus", async ({
+  page,
+  server,
+  openApp,
+}) => {
   const owner = await createOwner(server);
   const receipt = await createReceipt(owner);
   await openApp(owner);

@@ -39,7 +39,7 @@ test("an employee joins with the code from the owner's screen and has its permis
   await expect(page.getByRole('button', { name: 'Add service' })).toBeVisible();
 });
 
-test('quick successive switches are all saved', async ({ page, server, openApp }) => {
+test('consecutive permission changes are all saved', async ({ page, server, openApp }) => {
   const owner = await createOwner(server);
   await createEmployee(owner, { name: 'Ece', permissions: ['editReceipts'] });
   await openApp(owner, '/team');
@@ -90,7 +90,7 @@ test('an employee whose permission is withdrawn during an edit is told', async (
   await expect(page.getByText('ask the owner for permission')).toBeVisible();
 });
 
-test('a removed employee is told on their next request, and their device forgets the business', async ({
+test('a removed employee is told on their next request, and their stored business data is cleared', async ({
   page,
   server,
   openApp,

@@ -2,7 +2,6 @@ import {
   AsYouType,
   getCountries,
   getExampleNumber,
-  isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
   type PhoneNumber,
@@ -16,10 +15,6 @@ export type PhoneParseResult =
   { isValid: true; phone: string } | { isValid: false; reason: PhoneErrorReason };
 
 export const COUNTRY_CODES = getCountries();
-
-export function isCountryCode(countryCode: string): countryCode is CountryCode {
-  return isSupportedCountry(countryCode);
-}
 
 /** Parses `text` to E.164. Text without a `+` or `00` prefix is read as a `countryCode` number. */
 export function parsePhoneNumber(text: string, countryCode: CountryCode): PhoneParseResult {

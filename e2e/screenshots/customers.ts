@@ -98,6 +98,13 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'customer-form',
+    async run({ page, server, openApp }) {
+      await openApp(await createOwner(server, { plan: 'premium' }), '/customers/new');
+      await page.getByRole('checkbox', { name: 'No phone' }).waitFor();
+    },
+  },
+  {
     name: 'customer-form-known-phone',
     async run({ page, server, openApp }) {
       const owner = await createOwner(server, { plan: 'premium' });

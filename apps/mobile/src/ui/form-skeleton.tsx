@@ -5,17 +5,15 @@ import { ScreenScrollView } from './screen-scroll-view';
 import { Skeleton } from './skeleton';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from './tokens';
 
-const LABEL_WIDTHS = [112, 80, 64, 96, 72];
-
 /** Takes the place of a `FormScrollView` until the form's data has loaded. */
-export function FormSkeleton() {
+export function FormSkeleton({ fieldCount = 5 }: { fieldCount?: number }) {
   const { t } = useLingui();
   return (
     <ScreenScrollView>
       <View accessible role="progressbar" aria-label={t`Loading`} aria-busy style={styles.form}>
-        {LABEL_WIDTHS.map((labelWidth) => (
-          <View key={labelWidth} style={styles.field}>
-            <Skeleton width={labelWidth} />
+        {Array.from({ length: fieldCount }, (_, index) => (
+          <View key={index} style={styles.field}>
+            <Skeleton width={index % 2 === 0 ? 112 : 72} />
             <Skeleton height={CONTROL_HEIGHT} radius={RADIUS.button} />
           </View>
         ))}

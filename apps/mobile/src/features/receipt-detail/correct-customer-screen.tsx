@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { QueryView } from '../../api/query-view';
-import { ListSkeleton } from '../../ui/list-skeleton';
+import { FormSkeleton } from '../../ui/form-skeleton';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { useReceiptQuery } from '../receipts/receipt-queries';
 import { CorrectCustomerForm } from './correct-customer-form';
 
@@ -13,15 +12,10 @@ export function CorrectCustomerScreen() {
   const router = useRouter();
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
   const query = useReceiptQuery(receiptId);
-  const skeleton = (
-    <ScreenScrollView>
-      <ListSkeleton rowCount={2} />
-    </ScreenScrollView>
-  );
   return (
     <Screen>
       <ScreenHeader title={t`Correct name or phone`} onBack={() => router.back()} />
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={2} />}>
         {(receipt) => <CorrectCustomerForm receipt={receipt} />}
       </QueryView>
     </Screen>

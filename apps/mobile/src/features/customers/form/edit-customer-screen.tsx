@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { QueryView } from '../../../api/query-view';
-import { ListSkeleton } from '../../../ui/list-skeleton';
-import { ScreenScrollView } from '../../../ui/screen-scroll-view';
+import { FormSkeleton } from '../../../ui/form-skeleton';
 import { showSuccessToast } from '../../../ui/toast';
 import { useCustomerQuery } from '../customer-queries';
 import { CustomerForm } from './customer-form';
@@ -24,11 +23,6 @@ function StoredCustomerForm({ customerId }: { customerId: string }) {
   const query = useCustomerQuery(customerId);
   // A failed request discards the placeholder, which would unmount the form with its input.
   const loadedQuery = { ...query, data: query.isPlaceholderData ? undefined : query.data };
-  const skeleton = (
-    <ScreenScrollView>
-      <ListSkeleton rowCount={3} />
-    </ScreenScrollView>
-  );
 
   function closeForm() {
     showSuccessToast(t`Customer updated.`);
@@ -36,7 +30,7 @@ function StoredCustomerForm({ customerId }: { customerId: string }) {
   }
 
   return (
-    <QueryView query={loadedQuery} skeleton={skeleton}>
+    <QueryView query={loadedQuery} skeleton={<FormSkeleton fieldCount={3} />}>
       {(customer) => <CustomerForm initialCustomer={customer} onSaved={closeForm} />}
     </QueryView>
   );

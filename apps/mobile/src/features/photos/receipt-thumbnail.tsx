@@ -4,6 +4,7 @@ import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { usePhotoQueue } from './photo-queue-context';
 import { findPendingPhoto } from './photo-status';
 import { PhotoThumbnail } from './photo-thumbnail';
+import { useUploadDeclaredPhotos } from './use-upload-declared-photos';
 
 const NARROW_THUMBNAIL_SIZE = 48;
 
@@ -16,6 +17,7 @@ interface ReceiptThumbnailProps {
 export function ReceiptThumbnail({ receipt, size }: ReceiptThumbnailProps) {
   const defaultSize = useIsNarrowWindow() ? NARROW_THUMBNAIL_SIZE : undefined;
   const photos = receipt.items.flatMap((item) => item.photos);
+  useUploadDeclaredPhotos(receipt.id, photos);
   const failedPhoto = useStore(usePhotoQueue().store, (state) =>
     photos.find(({ id }) => findPendingPhoto(state, id)?.status === 'failed'),
   );

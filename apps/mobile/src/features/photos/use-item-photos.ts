@@ -1,18 +1,17 @@
 import type { Item } from '@shoe-repair/contract/receipt';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { usePhotoQueue } from './photo-queue-context';
 import type { AnnotatedPhoto } from './photo-status';
+import { useUploadDeclaredPhotos } from './use-upload-declared-photos';
 
 /** Returns the photos of a saved item, followed by those that this device has yet to declare. */
 export function useItemPhotos(
   receiptId: string,
   item: Pick<Item, 'id' | 'photos'>,
 ): AnnotatedPhoto[] {
-  const photoQueue = usePhotoQueue();
   const undeclaredIds = useStore(
-    photoQueue.store,
+    usePhotoQueue().store,
     useShallow(({ pendingPhotos }) =>
       pendingPhotos
         .filter((photo) => photo.declaration?.itemId === item.id)
@@ -21,11 +20,7 @@ export function useItemPhotos(
     ),
   );
 
-  // When the response to a save is lost, only a later read shows that its photos were declared.
-  useEffect(() => {
-    const declaredIds = item.photos.map((photo) => photo.id);
-    photoQueue.markDeclared(receiptId, declaredIds);
-  }, [item.photos, photoQueue, receiptId]);
+  useUploadDeclaredPhotos(receiptId, item.photos);
 
   return [
     ...item.photos.map((photo) => ({ ...photo, receiptId })),

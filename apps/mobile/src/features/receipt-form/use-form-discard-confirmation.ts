@@ -3,12 +3,18 @@ import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { usePhotoQueue } from '../photos/photo-queue-context';
 import { useReceiptFormContext } from './use-receipt-form';
 
-/** Asks before a changed receipt form is left, and deletes its unsaved photos if it is. */
+/** Asks before a changed receipt form is left, and deletes its unsent photos if it is. */
 export function useFormDiscardConfirmation({ hasUnsavedDefaults = false } = {}) {
   const { control, getValues } = useReceiptFormContext();
-  const { isDirty } = useFormState({ control });
+  const { isDirty, isSubmitted } = useFormState({ control });
   const photoQueue = usePhotoQueue();
-  return useDiscardConfirmation(isDirty || hasUnsavedDefaults, () =>
-    photoQueue.discardPhotos(getValues('items').flatMap((item) => item.photoIds)),
-  );
+
+  function discardUnsentPhotos() {
+    // A save without a response may have declared the photos. If it has not, they expire.
+    if (!isSubmitted) {
+      photoQueue.discardPhotos(getValues('items').flatMap((item) => item.photoIds));
+    }
+  }
+
+  return useDiscardConfirmation(isDirty || hasUnsavedDefaults, discardUnsentPhotos);
 }

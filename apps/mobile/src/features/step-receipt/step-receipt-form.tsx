@@ -1,14 +1,14 @@
 import type { Draft } from '@shoe-repair/contract/drafts';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useAndroidBack } from '../../navigation/use-android-back';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { Screen } from '../../ui/screen';
 import { useRouteCustomer } from '../receipt-form/customer/use-route-customer';
 import type { ReceiptFormValues } from '../receipt-form/receipt-form-values';
-import { useFormDiscardConfirmation } from '../receipt-form/use-form-discard-confirmation';
 import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
-import { useReceiptForm } from '../receipt-form/use-receipt-form';
+import { useReceiptForm, useReceiptFormContext } from '../receipt-form/use-receipt-form';
 import { DraftNotice } from './draft-notice';
 import { DraftSaveStatus } from './draft-save-status';
 import { StepContent } from './step-content';
@@ -43,7 +43,9 @@ function StepReceiptLayout({
 }: StepReceiptFormProps & { initialValues: ReceiptFormValues }) {
   const sync = useDraftSync(initialDraft, initialValues);
   const steps = useStepNavigation(initialDraft?.position, sync);
-  const { discardSheet, allowRemoval } = useFormDiscardConfirmation();
+  const { isDirty } = useFormState({ control: useReceiptFormContext().control });
+  // Each photo is sent to the draft when it is added, so discarding the form deletes none.
+  const { discardSheet, allowRemoval } = useDiscardConfirmation(isDirty);
   useAndroidBack(steps.goBack);
   return (
     <Screen>

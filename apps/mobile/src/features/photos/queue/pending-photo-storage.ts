@@ -5,7 +5,7 @@ import { QUEUED_STATE, type PendingPhoto, type PendingPhotoList } from './pendin
 
 const STORAGE_KEY = 'pendingPhotos';
 
-/** A form that is open when the app is killed never discards its photos, so they expire. */
+/** Applies to the photos of a form that was open when the app ended, or whose save failed. */
 const UNATTACHED_PHOTO_LIFETIME_MILLISECONDS = 30 * 24 * 60 * 60_000;
 
 // URIs are not stored, because the path of the iOS app container changes between launches.

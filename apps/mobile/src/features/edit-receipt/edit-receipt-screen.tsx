@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { omitPlaceholderData } from '../../api/omit-placeholder-data';
 import { QueryView } from '../../api/query-view';
 import { useHasPermission } from '../../session/membership-context';
 import { FormSkeleton } from '../../ui/form-skeleton';
@@ -14,7 +15,7 @@ export function EditReceiptScreen() {
   const { t } = useLingui();
   const router = useRouter();
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
-  const query = useReceiptQuery(receiptId);
+  const query = omitPlaceholderData(useReceiptQuery(receiptId));
   const canEditReceipts = useHasPermission('editReceipts');
 
   return (

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { omitPlaceholderData } from '../../api/omit-placeholder-data';
 import { QueryView } from '../../api/query-view';
 import { FormSkeleton } from '../../ui/form-skeleton';
 import { Screen } from '../../ui/screen';
@@ -11,7 +12,7 @@ export function CorrectCustomerScreen() {
   const { t } = useLingui();
   const router = useRouter();
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
-  const query = useReceiptQuery(receiptId);
+  const query = omitPlaceholderData(useReceiptQuery(receiptId));
   return (
     <Screen>
       <ScreenHeader title={t`Correct name or phone`} onBack={() => router.back()} />

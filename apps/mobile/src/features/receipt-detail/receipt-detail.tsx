@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { omitPlaceholderData } from '../../api/omit-placeholder-data';
 import { QueryView } from '../../api/query-view';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
@@ -51,7 +52,7 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
   }
 
   // A list row has no payments and no history.
-  const completeQuery = { ...query, data: query.isPlaceholderData ? undefined : query.data };
+  const completeQuery = omitPlaceholderData(query);
   return (
     <Screen>
       <ScreenHeader

@@ -32,6 +32,10 @@ export function getReceiptQueryKey(receiptId: string) {
 /** Caches the receipt that a write returned, updates its list rows and refetches derived data. */
 export function storeReceipt(queryClient: QueryClient, receipt: Receipt): void {
   const queryKey = getReceiptQueryKey(receipt.id);
+  // The response to a background write can arrive after the response to a later write.
+  if (receipt.version < (queryClient.getQueryData<Receipt>(queryKey)?.version ?? 0)) {
+    return;
+  }
   // A read that started before the write would overwrite `receipt` with older data.
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, receipt);

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { omitPlaceholderData } from '../../api/omit-placeholder-data';
 import { QueryView } from '../../api/query-view';
 import { useDependencies } from '../../app-dependencies';
 import { ListSkeleton } from '../../ui/list-skeleton';
@@ -18,7 +19,7 @@ export function ReworkScreen() {
   const { t } = useLingui();
   const router = useRouter();
   const { receiptId, itemId } = useLocalSearchParams<{ receiptId: string; itemId?: string }>();
-  const query = useReceiptQuery(receiptId);
+  const query = omitPlaceholderData(useReceiptQuery(receiptId));
   if (query.data) {
     return <ReworkForm receipt={query.data} itemId={itemId} />;
   }

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { omitPlaceholderData } from '../../../api/omit-placeholder-data';
 import { QueryView } from '../../../api/query-view';
 import { FormSkeleton } from '../../../ui/form-skeleton';
 import { showSuccessToast } from '../../../ui/toast';
@@ -20,9 +21,7 @@ export function EditCustomerScreen() {
 function StoredCustomerForm({ customerId }: { customerId: string }) {
   const { t } = useLingui();
   const router = useRouter();
-  const query = useCustomerQuery(customerId);
-  // A failed request discards the placeholder, which would unmount the form with its input.
-  const loadedQuery = { ...query, data: query.isPlaceholderData ? undefined : query.data };
+  const query = omitPlaceholderData(useCustomerQuery(customerId));
 
   function closeForm() {
     showSuccessToast(t`Customer updated.`);
@@ -30,7 +29,7 @@ function StoredCustomerForm({ customerId }: { customerId: string }) {
   }
 
   return (
-    <QueryView query={loadedQuery} skeleton={<FormSkeleton fieldCount={3} />}>
+    <QueryView query={query} skeleton={<FormSkeleton fieldCount={3} />}>
       {(customer) => <CustomerForm initialCustomer={customer} onSaved={closeForm} />}
     </QueryView>
   );

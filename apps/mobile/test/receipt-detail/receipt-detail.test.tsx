@@ -5,7 +5,7 @@ import {
   correctReceiptCustomerEndpoint,
   getReceiptEndpoint,
 } from '@shoe-repair/contract/receipts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../support/builders/build-account';
 import {
   buildCustomerContact,
@@ -151,6 +151,23 @@ describe('customer correction', () => {
     expect(api.getRequests(correctReceiptCustomerEndpoint)).toMatchObject([
       { customer: { name: 'María López', phone: '+12125550147' } },
     ]);
+  });
+
+  test('a save that finishes after the form was discarded does not close the receipt', async () => {
+    const receipt = buildReceipt();
+    const { api, user } = await renderReceipt(receipt);
+    const resolveCorrection = api.defer(correctReceiptCustomerEndpoint);
+    await selectMenuAction(user, 'Correct name or phone');
+    await user.paste(await screen.findByLabelText('Name'), 'María López');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await user.press(await screen.findByRole('button', { name: 'Discard' }));
+    await waitFor(() => expect(screen).toHavePathname(`/receipts/${receipt.id}`));
+
+    await act(() => resolveCorrection({ ...receipt, version: 2 }));
+
+    await screen.findByText('Customer updated.');
+    expect(screen).toHavePathname(`/receipts/${receipt.id}`);
   });
 
   test("another customer's number offers to move the receipt to them", async () => {

@@ -42,11 +42,8 @@ export function CorrectCustomerForm({ receipt }: { receipt: ReceiptSummary }) {
   const correctCustomer = useReceiptMutation<{ receipt: ReceiptSummary; customer: CustomerInput }>({
     sendRequest: ({ customer }, eventId) =>
       callEndpoint(correctReceiptCustomerEndpoint, { receiptId: receipt.id, eventId, customer }),
-    onSaved: ({ customer }) => {
-      showSuccessToast('id' in customer ? t`Receipt moved.` : t`Customer updated.`);
-      allowRemoval();
-      router.back();
-    },
+    onSaved: ({ customer }) =>
+      showSuccessToast('id' in customer ? t`Receipt moved.` : t`Customer updated.`),
     onError: (error) => {
       if (hasErrorCode(error, 'phoneInUse')) {
         setPhoneOwner(customerContactSchema.parse(error.details.customer));
@@ -55,6 +52,16 @@ export function CorrectCustomerForm({ receipt }: { receipt: ReceiptSummary }) {
       }
     },
   });
+
+  function leaveScreen() {
+    allowRemoval();
+    router.back();
+  }
+
+  function saveCustomer(customer: CustomerInput) {
+    // A callback passed to `mutate` is skipped if the user has left the screen in the meantime.
+    correctCustomer.mutate({ receipt, customer }, { onSuccess: leaveScreen });
+  }
 
   return (
     <>
@@ -76,12 +83,12 @@ export function CorrectCustomerForm({ receipt }: { receipt: ReceiptSummary }) {
         <SaveButton
           label={t`Save`}
           pending={correctCustomer.isPending}
-          onPress={form.handleSubmit((customer) => correctCustomer.mutate({ receipt, customer }))}
+          onPress={form.handleSubmit(saveCustomer)}
         />
       </Footer>
       <MoveReceiptSheet
         customer={phoneOwner}
-        onMove={(id) => correctCustomer.mutate({ receipt, customer: { id } })}
+        onMove={(id) => saveCustomer({ id })}
         onEditPhone={() => form.setFocus('phone')}
         onClose={() => setPhoneOwner(null)}
       />

@@ -3,6 +3,7 @@ import { createReceiptEndpoint, getReceiptEndpoint } from '@shoe-repair/contract
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../support/builders/build-account';
 import { buildItem, buildReceipt } from '../support/builders/build-receipt';
+import { simulateAndroidBack } from '../support/simulate-android-back';
 import { renderReceiptForm, SAVED_CUSTOMER, SAVED_CUSTOMER_QUERY } from './render-receipt-form';
 
 async function renderFilledForm(options = {}) {
@@ -30,6 +31,8 @@ function arrangeIdConflict(api) {
     return buildReceipt({ id: receiptId, number: 42, total: 2_500, items });
   });
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('Save opens the share preview', async () => {
   const { api, pressButton } = await renderFilledForm();
@@ -81,6 +84,17 @@ test('closing an untouched next pair shares the saved pairs', async () => {
   await screen.findByText('Saved so far');
 
   await pressButton('Close');
+
+  expect(screen).toHavePathname('/share');
+});
+
+test("Android's back button after Save and next pair shares the saved receipts", async () => {
+  const { pressButton } = await renderFilledForm();
+  const pressAndroidBack = simulateAndroidBack();
+  await pressButton('Save and next pair');
+  await screen.findByText('Saved so far');
+
+  await pressAndroidBack();
 
   expect(screen).toHavePathname('/share');
 });

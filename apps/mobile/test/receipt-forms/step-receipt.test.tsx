@@ -6,13 +6,13 @@ import {
   listDraftsEndpoint,
   saveDraftEndpoint,
 } from '@shoe-repair/contract/drafts';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../support/builders/build-account';
 import { buildDraft } from '../support/builders/build-draft';
 import { buildPage } from '../support/builders/build-page';
 import { buildItem } from '../support/builders/build-receipt';
 import { createFakeApi } from '../support/fake-api';
+import { simulateAndroidBack } from '../support/simulate-android-back';
 import { renderReceiptForm, SAVED_CUSTOMER_QUERY } from './render-receipt-form';
 
 const account = buildAccount({ business: { plan: 'premium' } });
@@ -94,12 +94,10 @@ describe('steps', () => {
   test("Android's back button returns to the previous step", async () => {
     const { pressButton } = await resumeDraft(buildDraft({ step: 'pickup' }));
     await screen.findByText('When is it ready?');
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressAndroidBack = simulateAndroidBack();
     await pressButton('Next: services');
 
-    const [, pressBack] = addListener.mock.lastCall;
-    await act(pressBack);
+    await pressAndroidBack();
 
     expect(screen.getByText('When is it ready?')).toBeOnTheScreen();
   });
@@ -218,6 +216,21 @@ describe('Drafts', () => {
     await pressButton(label);
 
     expect(screen).toHavePathname('/paywall');
+  });
+
+  test('a double tap opens a listed draft once', async () => {
+    const api = createFakeApi();
+    api.respond(listDraftsEndpoint, buildPage([buildDraft()]));
+    const { pressButton } = await renderPremiumApp('/drafts', api);
+    const row = await screen.findByRole('button', { name: /^Amira Haddad/ });
+
+    await act(async () => {
+      await fireEvent.press(row);
+      await fireEvent.press(row);
+    });
+    await pressButton('Close');
+
+    expect(screen).toHavePathname('/drafts');
   });
 
   test('discards a listed draft after a confirmation', async () => {

@@ -20,7 +20,7 @@ export function DraftList() {
   const newDraftAction = {
     label: t`New step receipt`,
     icon: Plus,
-    onPress: () => router.push('/drafts/new'),
+    onPress: () => router.navigate('/drafts/new'),
   };
 
   return (
@@ -30,7 +30,7 @@ export function DraftList() {
         renderItem={(draft) => (
           <DraftRow
             draft={draft}
-            onPress={() => router.push(`/drafts/${draft.id}`)}
+            onPress={() => router.navigate(`/drafts/${draft.id}`)}
             onDiscard={() => setDiscardedDraftId(draft.id)}
           />
         )}

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import History from 'lucide-react-native/icons/history';
 import { FormProvider } from 'react-hook-form';
+import { useAndroidBack } from '../../navigation/use-android-back';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { FormScrollView } from '../../ui/form-scroll-view';
@@ -26,6 +27,7 @@ export function QuickReceiptForm({ flow }: { flow: QuickReceiptFlow }) {
   const { originalReceipt } = flow.initialValues;
   const firstPairTitle = originalReceipt ? t`Take in again` : t`New receipt`;
   useQuickReceiptPersistence(form, flow.receiptBatch);
+  useAndroidBack(isFirstPair ? undefined : flow.closeForm);
 
   return (
     <FormProvider {...form}>

@@ -15,7 +15,7 @@ export function UnsavedReceiptBanner() {
     <Banner
       icon={History}
       message={t`You have a receipt that is not saved yet.`}
-      action={{ label: t`Continue`, onPress: () => router.push('/receipts/new') }}
+      action={{ label: t`Continue`, onPress: () => router.navigate('/receipts/new') }}
     />
   );
 }

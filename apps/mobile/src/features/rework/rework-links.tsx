@@ -18,7 +18,7 @@ export function ReworkLinks({ receipt }: { receipt: Receipt }) {
           key={id}
           icon={Repeat}
           title={title}
-          onPress={() => router.push(`/receipts/${id}`)}
+          onPress={() => router.navigate(`/receipts/${id}`)}
         />
       ))}
     </RowGroup>

@@ -75,6 +75,18 @@ test('a price edit does not send the name', async () => {
   ]);
 });
 
+test('a rename does not send the price', async () => {
+  const { api, user } = await renderServices();
+  await user.press(await screen.findByRole('button', { name: /Half-sole/ }));
+  await user.paste(await screen.findByLabelText('Service name'), 'Rubber half-sole');
+
+  await pressSave(user);
+
+  expect(api.getRequests(updateServiceEndpoint)).toEqual([
+    { serviceId: HALF_SOLE.id, name: 'Rubber half-sole', language: 'en' },
+  ]);
+});
+
 test('explains an invalid price', async () => {
   const { user } = await renderServices();
   await editHalfSolePrice(user, '-5');

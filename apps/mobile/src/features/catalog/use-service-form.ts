@@ -49,9 +49,12 @@ export function useServiceForm(service: Service | undefined, onSaved: () => void
 
   const submitForm = form.handleSubmit(({ name, listPrice }) => {
     if (service) {
-      // Omitting an unchanged name keeps a rename that another member made in the meantime.
-      const changedName = name === service.name ? undefined : name;
-      updateService.mutate({ serviceId: service.id, name: changedName, listPrice });
+      // Omitting an unchanged field keeps a change that another member made in the meantime.
+      updateService.mutate({
+        serviceId: service.id,
+        name: name === service.name ? undefined : name,
+        listPrice: listPrice === service.listPrice ? undefined : listPrice,
+      });
     } else {
       createService.mutate({ id: requestId, name, listPrice });
     }

@@ -4,14 +4,15 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { QueryView } from '../../api/query-view';
+import { useRefetchQueries } from '../../api/use-refetch-queries';
+import { ACCOUNT_QUERY_KEY } from '../../session/account-cache';
 import { useHasPermission } from '../../session/membership-context';
-import { useSession } from '../../session/session-context';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { FloatingActionButton } from '../../ui/floating-action-button';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
-import { useServicesQuery } from './catalog-queries';
+import { SERVICES_QUERY_KEY, useServicesQuery } from './catalog-queries';
 import { ServiceRow } from './service-row';
 import { ServiceSheet } from './service-sheet';
 import { ServicesHeader } from './services-header';
@@ -19,9 +20,9 @@ import { useArchiveFilter } from './use-archive-filter';
 
 export function ServicesScreen() {
   const { t } = useLingui();
-  const { refreshAccount } = useSession();
   const canManageServices = useHasPermission('manageServices');
   const servicesQuery = useServicesQuery();
+  const refetchQueries = useRefetchQueries(SERVICES_QUERY_KEY, ACCOUNT_QUERY_KEY);
   const filter = useArchiveFilter(servicesQuery.data ?? []);
   const [sheetProps, setSheetProps] = useState<{ service?: Service } | null>(null);
 
@@ -45,7 +46,7 @@ export function ServicesScreen() {
             )}
           </QueryView>
         }
-        onRefresh={() => Promise.all([servicesQuery.refetch(), refreshAccount()])}
+        onRefresh={refetchQueries}
         hasFloatingAction={canManageServices}
       />
       {canManageServices && (

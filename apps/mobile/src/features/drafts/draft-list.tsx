@@ -8,13 +8,14 @@ import { FloatingActionButton } from '../../ui/floating-action-button';
 import { Illustration } from '../../ui/illustration';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { DiscardDraftSheet } from './discard-draft-sheet';
-import { useDraftListQuery } from './draft-queries';
+import { useDraftListQuery, useRefetchDrafts } from './draft-queries';
 import { DraftRow } from './draft-row';
 
 export function DraftList() {
   const { t } = useLingui();
   const router = useRouter();
   const query = useDraftListQuery();
+  const refetchDrafts = useRefetchDrafts();
   const [discardedDraftId, setDiscardedDraftId] = useState<string | null>(null);
   const drafts = query.data ?? [];
   const newDraftAction = {
@@ -36,8 +37,8 @@ export function DraftList() {
         )}
         estimatedItemSize={96}
         hasFloatingAction
-        onRefresh={query.refetch}
         skeleton={<ListSkeleton rowCount={3} leading="photo" />}
+        onRefresh={refetchDrafts}
         empty={
           <CenteredEmptyState
             illustration={<Illustration pictures={['womansBoot', 'handbag', 'briefcase']} />}

@@ -7,6 +7,7 @@ import {
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/use-api';
 import { usePagedQuery } from '../../api/use-paged-query';
+import { useRefetchQueries } from '../../api/use-refetch-queries';
 import { usePhotoQueue } from '../photos/photo-queue-context';
 
 const DRAFT_LIST_QUERY_KEY = ['drafts', 'list'];
@@ -18,6 +19,10 @@ export function useDraftListQuery() {
     queryKey: DRAFT_LIST_QUERY_KEY,
     fetchPage: (cursor) => callEndpoint(listDraftsEndpoint, { cursor }),
   });
+}
+
+export function useRefetchDrafts() {
+  return useRefetchQueries(DRAFT_LIST_QUERY_KEY);
 }
 
 /** Reads the draft once per mount: the form owns its content from then on. */

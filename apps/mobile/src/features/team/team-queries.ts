@@ -14,6 +14,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { showApiErrorToast } from '../../api/error-messages';
 import { useApi } from '../../api/use-api';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
+import { useRefetchQueries } from '../../api/use-refetch-queries';
 
 export interface Team {
   members: Member[];
@@ -36,6 +37,10 @@ export function useTeamQuery() {
       return { members: members.data, invites: invites.data };
     },
   });
+}
+
+export function useRefetchTeam() {
+  return useRefetchQueries(TEAM_QUERY_KEY);
 }
 
 export function useCreateInvite() {

@@ -5,7 +5,7 @@ import { ScreenScrollView } from '../../ui/screen-scroll-view';
 import { useTeamQuery, type Team } from './team-queries';
 
 interface TeamQueryViewProps {
-  children: (team: Team, refetchTeam: () => Promise<unknown>) => ReactNode;
+  children: (team: Team) => ReactNode;
 }
 
 export function TeamQueryView({ children }: TeamQueryViewProps) {
@@ -17,7 +17,7 @@ export function TeamQueryView({ children }: TeamQueryViewProps) {
   );
   return (
     <QueryView query={teamQuery} skeleton={skeleton}>
-      {(team) => children(team, () => teamQuery.refetch())}
+      {children}
     </QueryView>
   );
 }

@@ -9,15 +9,16 @@ import { OwnerScreen } from '../businesses/owner-screen';
 import { CreateInviteButton } from './create-invite-button';
 import { InviteRow } from './invite-row';
 import { MemberRow } from './member-row';
-import type { Team } from './team-queries';
+import { useRefetchTeam, type Team } from './team-queries';
 import { TeamQueryView } from './team-query-view';
 
 export function TeamScreen() {
   const { t } = useLingui();
+  const refetchTeam = useRefetchTeam();
   return (
     <OwnerScreen title={t`Team`}>
       <TeamQueryView>
-        {(team, refetchTeam) => (
+        {(team) => (
           <>
             <ScreenScrollView onRefresh={refetchTeam}>
               <TeamSections {...team} />

@@ -2,12 +2,12 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useMembership } from '../../session/membership-context';
 import { useSignOut } from '../../session/use-sign-out';
 import { Banner } from '../../ui/banner';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
+import { useDeferredConfirmation } from '../../ui/use-deferred-confirmation';
 import { usePendingPhotoCount } from '../photos/use-pending-photo-count';
 
 export function SignOutRow() {
@@ -16,28 +16,18 @@ export function SignOutRow() {
   const signOut = useSignOut();
   const photoCount = usePendingPhotoCount();
   const hasPendingPhotos = photoCount > 0;
-  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'confirmed'>('closed');
-
-  // Runs after dismissal, so that the native modal is gone before its screen is removed.
-  function signOutIfConfirmed() {
-    if (sheetState === 'confirmed') {
-      void signOut();
-    }
-  }
+  const { openSheet, sheetProps } = useDeferredConfirmation(() => void signOut());
 
   return (
     <>
-      <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setSheetState('open')} />
+      <ListRow icon={LogOut} title={t`Sign out`} onPress={openSheet} />
       <ConfirmSheet
-        visible={sheetState === 'open'}
+        {...sheetProps}
         title={t`Sign out?`}
         message={t`To sign in again, you will need a code sent to ${email}.`}
         confirmLabel={hasPendingPhotos ? t`Sign out anyway` : t`Sign out of this device`}
         cancelLabel={t`Stay signed in`}
         destructive={hasPendingPhotos}
-        onConfirm={() => setSheetState('confirmed')}
-        onClose={() => setSheetState('closed')}
-        onDismissed={signOutIfConfirmed}
       >
         {hasPendingPhotos && (
           <Banner

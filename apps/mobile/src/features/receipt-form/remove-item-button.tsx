@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { IconButton } from '../../ui/icon-button';
+import { useDeferredConfirmation } from '../../ui/use-deferred-confirmation';
 import { usePhotoQueue } from '../photos/photo-queue-context';
 import { useReceiptFormContext } from './use-receipt-form';
 
@@ -16,15 +16,11 @@ export function RemoveItemButton({ itemIndex, onRemove }: RemoveItemButtonProps)
   const { t } = useLingui();
   const { getValues } = useReceiptFormContext();
   const photoQueue = usePhotoQueue();
-  const [status, setStatus] = useState<'idle' | 'asking' | 'confirmed'>('idle');
+  const { openSheet, sheetProps } = useDeferredConfirmation(() => {
+    photoQueue.discardPhotos(getValues(`items.${itemIndex}.photoIds`));
+    onRemove(itemIndex);
+  });
   const itemNumber = itemIndex + 1;
-
-  function removeIfConfirmed() {
-    if (status === 'confirmed') {
-      photoQueue.discardPhotos(getValues(`items.${itemIndex}.photoIds`));
-      onRemove(itemIndex);
-    }
-  }
 
   return (
     <>
@@ -32,17 +28,14 @@ export function RemoveItemButton({ itemIndex, onRemove }: RemoveItemButtonProps)
         icon={Trash2}
         label={t`Remove item ${itemNumber}`}
         color="danger"
-        onPress={() => setStatus('asking')}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        visible={status === 'asking'}
+        {...sheetProps}
         title={t`Remove item ${itemNumber}?`}
         message={t`Its services, price and photos are removed with it.`}
         confirmLabel={t`Remove item`}
         destructive
-        onConfirm={() => setStatus('confirmed')}
-        onClose={() => setStatus('idle')}
-        onDismissed={removeIfConfirmed}
       />
     </>
   );

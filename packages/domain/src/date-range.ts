@@ -19,6 +19,10 @@ export function isSingleDay({ startDate, endDate }: DateRange): boolean {
   return startDate === endDate;
 }
 
+export function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
+  return getYearStart(firstDate) === getYearStart(secondDate);
+}
+
 export function isWholeMonth({ startDate, endDate }: DateRange): boolean {
   return (
     startDate === getMonthStart(startDate) && addDays(endDate, 1) === getMonthStart(startDate, 1)

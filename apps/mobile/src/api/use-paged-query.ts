@@ -3,6 +3,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 import { useRefetchOnFocus } from './use-refetch-on-focus';
@@ -31,6 +32,13 @@ export function usePagedQuery<Row>({
   });
 }
 
-export function getRows<Row>(list: InfiniteData<Page<Row>>): Row[] {
+/** Returns the rows of every cached paged query whose key starts with `queryKey`. */
+export function listCachedRows<Row>(queryClient: QueryClient, queryKey: QueryKey): Row[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Row>>>({ queryKey })
+    .flatMap(([, list]) => (list ? getRows(list) : []));
+}
+
+function getRows<Row>(list: InfiniteData<Page<Row>>): Row[] {
   return list.pages.flatMap((page) => page.data);
 }

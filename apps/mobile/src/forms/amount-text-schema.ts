@@ -26,6 +26,11 @@ export function createOptionalAmountTextSchema(format: Format) {
     .pipe(createAmountTextSchema(format).nullable());
 }
 
+/** Like `createAmountTextSchema`, but reads blank text as 0. */
+export function createAmountOrZeroSchema(format: Format) {
+  return createOptionalAmountTextSchema(format).transform((amount) => amount ?? 0);
+}
+
 function getAmountErrorMessage(text: string, format: Format): string {
   if (text.trim() === '') {
     return t`Enter an amount.`;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { getErrorMessage, showApiErrorToast } from '../../api/error-messages';
 import { useRequestId } from '../../api/use-request-id';
 import { useDependencies } from '../../app-dependencies';
-import { createOptionalAmountTextSchema } from '../../forms/amount-text-schema';
+import { createAmountOrZeroSchema } from '../../forms/amount-text-schema';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { useFormat } from '../../i18n/use-format';
 import { useCreateService, useUpdateService } from './catalog-queries';
@@ -20,7 +20,7 @@ export function useServiceForm(service: Service | undefined, onSaved: () => void
   const form = useSchemaForm(
     z.object({
       name: nameSchema,
-      listPrice: createOptionalAmountTextSchema(format).transform((amount) => amount ?? 0),
+      listPrice: createAmountOrZeroSchema(format),
     }),
     {
       name: service?.name ?? '',

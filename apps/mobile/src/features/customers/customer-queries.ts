@@ -8,10 +8,9 @@ import {
   type CustomerContent,
   type CustomerReceiptFilter,
 } from '@shoe-repair/contract/customer-directory';
-import type { Page } from '@shoe-repair/contract/pagination';
-import { useMutation, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/use-api';
-import { getRows, usePagedQuery } from '../../api/use-paged-query';
+import { listCachedRows, usePagedQuery } from '../../api/use-paged-query';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { useRequestId } from '../../api/use-request-id';
 import {
@@ -47,10 +46,9 @@ export function useCustomerQuery(customerId: string) {
     queryKey,
     queryFn: () => callEndpoint(getCustomerEndpoint, { customerId }),
     placeholderData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Customer>>>({ queryKey: CUSTOMER_LISTS_QUERY_KEY })
-        .flatMap(([, list]) => (list ? getRows(list) : []))
-        .find((customer) => customer.id === customerId),
+      listCachedRows<Customer>(queryClient, CUSTOMER_LISTS_QUERY_KEY).find(
+        (customer) => customer.id === customerId,
+      ),
   });
 }
 

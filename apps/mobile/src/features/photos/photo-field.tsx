@@ -25,7 +25,6 @@ interface PhotoFieldProps {
   layout?: 'strip' | 'grid';
   /** Follows the last photo of a strip. */
   trailing?: ReactNode;
-  canRemoveUploaded?: boolean;
 }
 
 export function PhotoField({
@@ -37,7 +36,6 @@ export function PhotoField({
   savedPhotos = [],
   layout = 'strip',
   trailing,
-  canRemoveUploaded = true,
 }: PhotoFieldProps) {
   const { addPhotos, removePhoto } = usePhotoIdEditor(value, onChange);
   const { openPicker, pickerSheets } = usePhotoPicker(value.length, addPhotos);
@@ -85,7 +83,7 @@ export function PhotoField({
         photos={photos}
         photoId={viewedPhotoId}
         onPhotoIdChange={setViewedPhotoId}
-        canRemoveUploaded={canRemoveUploaded}
+        canRemoveUploaded
         onRemove={removePhoto}
         onAnnotate={startSession}
         annotationSession={session}

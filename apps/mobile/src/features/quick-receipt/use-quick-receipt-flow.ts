@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useRouteCustomer } from '../receipt-form/customer/use-route-customer';
 import type { ReceiptFormValues } from '../receipt-form/receipt-form-values';
 import { useFormValuesFactory } from '../receipt-form/use-form-values-factory';
+import { getSharePreviewHref } from '../sharing/get-share-preview-href';
 import type { QuickReceipt, ReceiptBatch } from './stored-quick-receipt';
 
 export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
@@ -44,8 +45,8 @@ export function useQuickReceiptFlow(
   }
 
   function shareBatch(receiptBatch: ReceiptBatch) {
-    const receiptIds = receiptBatch.map(({ id }) => id).join(',');
-    router.replace({ pathname: '/share', params: { receiptIds, kind: 'receipt' } });
+    const receiptIds = receiptBatch.map(({ id }) => id);
+    router.replace(getSharePreviewHref(receiptIds, 'receipt'));
   }
 
   function closeForm() {

@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/icon-button';
 import { openReadyPreview } from '../receipts/open-ready-preview';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
 import { ReworkButton } from '../rework/rework-button';
+import { getSharePreviewHref } from '../sharing/get-share-preview-href';
 
 interface ReceiptFooterProps {
   receipt: ReceiptSummary;
@@ -27,7 +28,7 @@ export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
   const shareButtonProps = {
     icon: Share,
     label: t`Share receipt`,
-    onPress: () => router.navigate(`/share?receiptIds=${receipt.id}&kind=receipt`),
+    onPress: () => router.navigate(getSharePreviewHref([receipt.id], 'receipt')),
   };
 
   return (

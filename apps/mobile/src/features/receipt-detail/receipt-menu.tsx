@@ -19,7 +19,7 @@ import { useIsOwner, useIsPremium, useMembership } from '../../session/membershi
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
 import { showErrorToast } from '../../ui/toast';
-import { openPaywall } from '../billing/open-paywall';
+import { useRequirePremium } from '../billing/use-require-premium';
 import { EraseCustomerSheet } from '../customer-erasure/erase-customer-sheet';
 import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
 import { usePrintTags } from '../tags/tag-queries';
@@ -35,6 +35,7 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
   const { member } = useMembership();
   const isOwner = useIsOwner();
   const isPremium = useIsPremium();
+  const requirePremium = useRequirePremium();
   const isOffline = useIsOffline();
   const changeStatus = useChangeReceiptStatus();
   const printTags = usePrintTags();
@@ -75,7 +76,7 @@ export function ReceiptMenu({ receipt, onCancel }: ReceiptMenuProps) {
       label: t`View customer`,
       description: isPremium ? undefined : t`This needs Premium.`,
       icon: UserRound,
-      onPress: isPremium ? () => router.navigate(`/customers/${customer.id}`) : openPaywall,
+      onPress: () => requirePremium(() => router.navigate(`/customers/${customer.id}`)),
     },
     canChangeStatus(status, 'open') && {
       label: t`Reopen`,

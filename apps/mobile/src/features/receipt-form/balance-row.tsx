@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { splitCashTender } from '@shoe-repair/domain/payment';
+import { canGiveChange, splitCashTender } from '@shoe-repair/domain/payment';
 import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../i18n/use-format';
 import { FooterAmountRow } from './footer-amount-row';
@@ -16,7 +16,7 @@ export function BalanceRow() {
   const tenderedAmount = payment.isInFull ? total : (format.parseAmount(payment.amount) ?? 0);
   const { amount, change } = splitCashTender(tenderedAmount, total);
 
-  if (change > 0 && payment.method === 'cash') {
+  if (change > 0 && canGiveChange(payment.method)) {
     return <FooterAmountRow label={t`Change to give`} amount={change} />;
   }
   return <FooterAmountRow label={t`Owed at pickup`} amount={total - amount} />;

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, type CalendarDate } from '@shoe-repair/domain/calendar-date';
+import { isSameYear } from '@shoe-repair/domain/date-range';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
@@ -31,8 +32,7 @@ export function DatesField() {
   const [visiblePicker, setVisiblePicker] = useState<'order' | 'pickup' | null>(null);
 
   function formatDay(date: CalendarDate) {
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return format.formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+    return format.formatDate(date, isSameYear(date, today) ? 'weekdayDayMonth' : 'dayMonthYear');
   }
 
   const tomorrow = addDays(today, 1);

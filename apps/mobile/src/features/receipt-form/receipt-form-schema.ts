@@ -6,12 +6,15 @@ import {
   MAX_ANNOTATIONS_PER_PHOTO,
   MAX_PHOTOS_PER_ITEM,
 } from '@shoe-repair/domain/limits';
-import { splitCashTender } from '@shoe-repair/domain/payment';
+import { canGiveChange, splitCashTender } from '@shoe-repair/domain/payment';
 import type { CountryCode } from '@shoe-repair/domain/phone-number';
 import { isItemIdentified, isPickupDateValid } from '@shoe-repair/domain/receipt-rules';
 import { calculateTotal } from '@shoe-repair/domain/receipt-totals';
 import { z } from 'zod';
-import { createOptionalAmountTextSchema } from '../../forms/amount-text-schema';
+import {
+  createAmountOrZeroSchema,
+  createOptionalAmountTextSchema,
+} from '../../forms/amount-text-schema';
 import { createContactSchema } from '../../forms/contact-schema';
 import type { Format } from '../../i18n/use-format';
 import {
@@ -56,17 +59,13 @@ export function createReceiptFormSchema(format: Format, countryCode: CountryCode
           const path = ['items', content.items.length - 1, 'price'];
           addIssue(context, path, t`The total can be at most ${maxAmount}.`);
         }
-        if (tender.change > 0 && method !== 'cash') {
+        if (tender.change > 0 && !canGiveChange(method)) {
           addIssue(context, ['payment', 'amount'], t`That is more than the total.`);
         }
         const payment = tender.amount > 0 ? { id, method, amount: tender.amount } : null;
         return { ...content, payment };
       })
   );
-}
-
-function createAmountOrZeroSchema(format: Format) {
-  return createOptionalAmountTextSchema(format).transform((amount) => amount ?? 0);
 }
 
 function createCustomerSchema(countryCode: CountryCode) {

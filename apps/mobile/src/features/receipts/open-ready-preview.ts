@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { getSharePreviewHref } from '../sharing/get-share-preview-href';
+
 export function openReadyPreview(receiptId: string): void {
-  router.navigate(`/share?receiptIds=${receiptId}&kind=ready`);
+  router.navigate(getSharePreviewHref([receiptId], 'ready'));
 }

@@ -5,7 +5,7 @@ import {
   type ReceiptSummary,
 } from '@shoe-repair/contract/receipt';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { getRows } from '../../api/use-paged-query';
+import { listCachedRows } from '../../api/use-paged-query';
 
 type ReceiptPages = InfiniteData<Page<ReceiptSummary>>;
 
@@ -59,9 +59,7 @@ export function findListedReceipt(
   queryClient: QueryClient,
   receiptId: string,
 ): Receipt | undefined {
-  const [summary] = queryClient
-    .getQueriesData<ReceiptPages>({ queryKey: RECEIPT_LISTS_QUERY_KEY })
-    .flatMap(([, list]) => (list ? getRows(list) : []))
+  const [summary] = listCachedRows<ReceiptSummary>(queryClient, RECEIPT_LISTS_QUERY_KEY)
     .filter((row) => row.id === receiptId)
     .sort((first, second) => second.version - first.version);
   return (

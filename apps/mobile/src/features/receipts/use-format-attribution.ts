@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { getCalendarDate } from '@shoe-repair/domain/calendar-date';
+import { isSameYear } from '@shoe-repair/domain/date-range';
 import { useFormat } from '../../i18n/use-format';
 import { useToday } from '../../i18n/use-today';
 import { useMembership } from '../../session/membership-context';
 import { useIsRtl } from '../../ui/use-interface-language';
 
-const YEAR_LENGTH = 4;
 /** Around a Latin name, it keeps the line right-to-left and the day number with its month. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
@@ -22,8 +22,7 @@ export function useFormatAttribution() {
     if (date === today) {
       return format.formatTime(timestamp);
     }
-    const isCurrentYear = date.startsWith(today.slice(0, YEAR_LENGTH));
-    return format.formatDateTime(timestamp, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+    return format.formatDateTime(timestamp, isSameYear(date, today) ? 'dayMonth' : 'dayMonthYear');
   }
 
   return (memberName: string | null, timestamp: string) => {

@@ -11,6 +11,7 @@ import { ButtonRow } from '../../ui/button-row';
 import { Footer } from '../../ui/footer';
 import { BalanceRow } from '../receipt-form/balance-row';
 import { useReceiptSubmission } from '../receipt-form/submission/use-receipt-submission';
+import { getSharePreviewHref } from '../sharing/get-share-preview-href';
 import type { DraftSync } from './use-draft-sync';
 import type { StepNavigation } from './use-step-navigation';
 
@@ -38,7 +39,7 @@ export function StepFooter({ steps, sync, allowRemoval }: StepFooterProps) {
 
   function shareReceipt(receipt: Receipt) {
     allowRemoval();
-    router.replace({ pathname: '/share', params: { receiptIds: receipt.id, kind: 'receipt' } });
+    router.replace(getSharePreviewHref([receipt.id], 'receipt'));
   }
 
   return (

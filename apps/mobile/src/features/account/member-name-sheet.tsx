@@ -14,15 +14,15 @@ export function MemberNameSheet({ onDismissed }: { onDismissed: () => void }) {
   const { member } = useMembership();
   const form = useSchemaForm(updateAccountEndpoint.input, { name: member.name });
   const updateAccount = useUpdateAccount();
-  const [isOpen, setIsOpen] = useState(true);
-  const closeSheet = () => setIsOpen(false);
+  const [isVisible, setIsVisible] = useState(true);
+  const closeSheet = () => setIsVisible(false);
   const submitForm = form.handleSubmit((changes) =>
     updateAccount.mutate(changes, { onSuccess: closeSheet }),
   );
 
   return (
     <FormSheet
-      visible={isOpen}
+      visible={isVisible}
       title={t`Change your name`}
       hasUnsavedInput={form.formState.isDirty}
       onClose={closeSheet}

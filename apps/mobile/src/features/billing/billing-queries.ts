@@ -46,7 +46,7 @@ export function useStartPurchase() {
       try {
         await billing.startPurchase(api);
       } catch (error) {
-        // An earlier purchase went through and awaits confirmation, so the outcome is the same.
+        // An earlier purchase succeeded and awaits confirmation, so the outcome is the same.
         if (!hasErrorCode(error, 'subscriptionExists')) {
           throw error;
         }

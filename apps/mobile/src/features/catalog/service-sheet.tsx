@@ -22,13 +22,13 @@ interface ServiceSheetProps {
 export function ServiceSheet({ service, onDismissed }: ServiceSheetProps) {
   const { t } = useLingui();
   const canManageServices = useHasPermission('manageServices');
-  const [isOpen, setIsOpen] = useState(true);
-  const closeSheet = () => setIsOpen(false);
+  const [isVisible, setIsVisible] = useState(true);
+  const closeSheet = () => setIsVisible(false);
   const { form, submitForm, isPending } = useServiceForm(service, closeSheet);
 
   return (
     <FormSheet
-      visible={isOpen && canManageServices}
+      visible={isVisible && canManageServices}
       title={service ? t`Edit service` : t`New service`}
       hasUnsavedInput={form.formState.isDirty}
       onClose={closeSheet}

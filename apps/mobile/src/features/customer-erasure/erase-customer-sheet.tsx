@@ -23,7 +23,7 @@ export function EraseCustomerSheet({ customer, visible, onClose }: EraseCustomer
   const eraseCustomer = useEraseCustomer();
   const customerName = customer.name;
 
-  function confirmErasure() {
+  function reportSuccess() {
     showSuccessToast(t`The customer was erased.`);
     onClose();
   }
@@ -37,7 +37,7 @@ export function EraseCustomerSheet({ customer, visible, onClose }: EraseCustomer
       destructive
       disabled={isOffline}
       pending={eraseCustomer.isPending}
-      onConfirm={() => eraseCustomer.mutate(customer.id, { onSuccess: confirmErasure })}
+      onConfirm={() => eraseCustomer.mutate(customer.id, { onSuccess: reportSuccess })}
       onClose={onClose}
     >
       <ErasureWarning customerId={customer.id} />

@@ -16,7 +16,7 @@ export function DraftList() {
   const router = useRouter();
   const query = useDraftListQuery();
   const refetchDrafts = useRefetchDrafts();
-  const [discardedDraftId, setDiscardedDraftId] = useState<string | null>(null);
+  const [draftIdToDiscard, setDraftIdToDiscard] = useState<string | null>(null);
   const drafts = query.data ?? [];
   const newDraftAction = {
     label: t`New step receipt`,
@@ -32,7 +32,7 @@ export function DraftList() {
           <DraftRow
             draft={draft}
             onPress={() => router.navigate(`/drafts/${draft.id}`)}
-            onDiscard={() => setDiscardedDraftId(draft.id)}
+            onDiscard={() => setDraftIdToDiscard(draft.id)}
           />
         )}
         estimatedItemSize={96}
@@ -49,10 +49,10 @@ export function DraftList() {
         }
       />
       {drafts.length > 0 && <FloatingActionButton {...newDraftAction} />}
-      {discardedDraftId !== null && (
+      {draftIdToDiscard !== null && (
         <DiscardDraftSheet
-          draftId={discardedDraftId}
-          onDismissed={() => setDiscardedDraftId(null)}
+          draftId={draftIdToDiscard}
+          onDismissed={() => setDraftIdToDiscard(null)}
         />
       )}
     </>

@@ -22,7 +22,7 @@ export function RefundSheet({ paidAmount, total, onConfirmed, onDismissed }: Ref
   const format = useFormat();
   const isOffline = useIsOffline();
   const [method, setMethod] = useState<PaymentMethod>('cash');
-  const [status, setStatus] = useState<'asking' | 'confirmed' | 'cancelled'>('asking');
+  const [status, setStatus] = useState<'open' | 'confirmed' | 'cancelled'>('open');
   const amount = calculateRefundDue(paidAmount, total);
   const refund = format.formatAmount(amount);
   const paid = format.formatAmount(paidAmount);
@@ -37,7 +37,7 @@ export function RefundSheet({ paidAmount, total, onConfirmed, onDismissed }: Ref
 
   return (
     <ConfirmSheet
-      visible={status === 'asking'}
+      visible={status === 'open'}
       title={t`Refund ${refund}`}
       message={t`The customer has paid ${paid}, and the new total is ${newTotal}. How do you give the difference back?`}
       confirmLabel={t`Refund and save`}

@@ -20,7 +20,7 @@ export function HomeListChips({ listName, onSelect }: HomeListChipsProps) {
   const counts = useReceiptCountsQuery().data;
   const dueCounts = counts?.due ?? undefined;
   const isOverdueSelected = listName === 'overdueOpen' || listName === 'overdueReady';
-  const hasOnlyLatePickups = dueCounts?.overdueOpen === 0 && dueCounts.overdueReady > 0;
+  const hasOnlyOverdueReady = dueCounts?.overdueOpen === 0 && dueCounts.overdueReady > 0;
   const selectDueList = isPremium ? onSelect : openPaywall;
 
   return (
@@ -45,7 +45,7 @@ export function HomeListChips({ listName, onSelect }: HomeListChipsProps) {
           detail={dueCounts && dueCounts.overdueOpen + dueCounts.overdueReady}
           locked={!isPremium}
           selected={isOverdueSelected}
-          onPress={() => selectDueList(hasOnlyLatePickups ? 'overdueReady' : 'overdueOpen')}
+          onPress={() => selectDueList(hasOnlyOverdueReady ? 'overdueReady' : 'overdueOpen')}
         />
         <Chip
           label={t(RECEIPT_STATUS_LABELS.ready)}

@@ -8,7 +8,7 @@ import { useRequestId } from '../../api/use-request-id';
 import { storeReceipt } from '../receipts/receipt-cache';
 import { usePhotoQueue } from './photo-queue-context';
 
-export function useRemovePhotoMutation() {
+export function useRemovePhoto() {
   const { callEndpoint } = useApi();
   const queryClient = useQueryClient();
   const photoQueue = usePhotoQueue();
@@ -23,7 +23,7 @@ export function useRemovePhotoMutation() {
 }
 
 /** The result is `null` once saved, or the stored annotations if `baseAnnotations` were stale. */
-export function useAnnotatePhotoMutation() {
+export function useAnnotatePhoto() {
   const { callEndpoint } = useApi();
   const queryClient = useQueryClient();
   const { requestId: eventId, renewRequestId } = useRequestId();

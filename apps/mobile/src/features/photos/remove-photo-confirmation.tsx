@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsOffline } from '../../api/use-is-offline';
 import { SaveButton } from '../../forms/save-button';
 import { Button } from '../../ui/button';
-import { useRemovePhotoMutation } from './photo-queries';
+import { useRemovePhoto } from './photo-queries';
 import { ConfirmationFooter } from './viewer/confirmation-footer';
 
 interface RemovePhotoConfirmationProps {
@@ -18,7 +18,7 @@ export function RemovePhotoConfirmation({
 }: RemovePhotoConfirmationProps) {
   const { t } = useLingui();
   const isOffline = useIsOffline();
-  const removal = useRemovePhotoMutation();
+  const removal = useRemovePhoto();
   const message = isOffline
     ? t`You are offline. Photos can be removed when the connection is back.`
     : t`It is removed from the receipt for everyone. This cannot be undone.`;

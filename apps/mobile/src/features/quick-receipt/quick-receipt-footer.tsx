@@ -15,7 +15,7 @@ import type { QuickReceiptFlow } from './use-quick-receipt-flow';
 export function QuickReceiptFooter({ flow }: { flow: QuickReceiptFlow }) {
   const { t } = useLingui();
   const { callEndpoint } = useApi();
-  const [isLastPair, setIsLastPair] = useState(true);
+  const [isLastReceipt, setIsLastReceipt] = useState(true);
   const { discardSheet, allowRemoval } = useFormDiscardConfirmation({
     hasUnsavedDefaults: flow.isRestored,
   });
@@ -23,13 +23,13 @@ export function QuickReceiptFooter({ flow }: { flow: QuickReceiptFlow }) {
     callEndpoint(createReceiptEndpoint, input),
   );
 
-  function saveAndStartNextPair() {
-    setIsLastPair(false);
-    return submitForm(flow.startNextPair);
+  function saveAndStartNextReceipt() {
+    setIsLastReceipt(false);
+    return submitForm(flow.startNextReceipt);
   }
 
-  function saveLastPair() {
-    setIsLastPair(true);
+  function saveLastReceipt() {
+    setIsLastReceipt(true);
     return submitForm((receipt: Receipt) => {
       allowRemoval();
       flow.finishBatch(receipt);
@@ -44,15 +44,15 @@ export function QuickReceiptFooter({ flow }: { flow: QuickReceiptFlow }) {
           <SaveButton
             label={t`Save and next pair`}
             variant="secondary"
-            pending={isPending && !isLastPair}
-            disabled={isPending && isLastPair}
-            onPress={saveAndStartNextPair}
+            pending={isPending && !isLastReceipt}
+            disabled={isPending && isLastReceipt}
+            onPress={saveAndStartNextReceipt}
           />
           <SaveButton
             label={t`Save`}
-            pending={isPending && isLastPair}
-            disabled={isPending && !isLastPair}
-            onPress={saveLastPair}
+            pending={isPending && isLastReceipt}
+            disabled={isPending && !isLastReceipt}
+            onPress={saveLastReceipt}
             style={styles.saveButton}
           />
         </ButtonRow>

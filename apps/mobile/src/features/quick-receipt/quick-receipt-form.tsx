@@ -23,24 +23,24 @@ import type { QuickReceiptFlow } from './use-quick-receipt-flow';
 export function QuickReceiptForm({ flow }: { flow: QuickReceiptFlow }) {
   const { t } = useLingui();
   const form = useReceiptForm(flow.initialValues);
-  const isFirstPair = flow.receiptBatch.length === 0;
+  const isFirstReceipt = flow.receiptBatch.length === 0;
   const { originalReceipt } = flow.initialValues;
-  const firstPairTitle = originalReceipt ? t`Take in again` : t`New receipt`;
+  const firstReceiptTitle = originalReceipt ? t`Take in again` : t`New receipt`;
   useQuickReceiptPersistence(form, flow.receiptBatch);
-  useAndroidBack(isFirstPair ? undefined : flow.closeForm);
+  useAndroidBack(isFirstReceipt ? undefined : flow.closeForm);
 
   return (
     <FormProvider {...form}>
       <ScreenHeader
-        title={isFirstPair ? firstPairTitle : t`Next pair`}
+        title={isFirstReceipt ? firstReceiptTitle : t`Next pair`}
         onClose={flow.closeForm}
-        actions={isFirstPair && !flow.isRestored && !originalReceipt && <StepReceiptChip />}
+        actions={isFirstReceipt && !flow.isRestored && !originalReceipt && <StepReceiptChip />}
       />
       <FormScrollView submitCount={form.formState.submitCount}>
         {flow.isRestored && (
           <Banner icon={History} message={t`Your unsaved receipt was restored.`} />
         )}
-        {!isFirstPair && <ReceiptBatchRow receiptBatch={flow.receiptBatch} />}
+        {!isFirstReceipt && <ReceiptBatchRow receiptBatch={flow.receiptBatch} />}
         {originalReceipt ? (
           <ReworkFields receiptNumber={originalReceipt.number} />
         ) : (

@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import type { ReceiptBatch } from './stored-quick-receipt';
 
-/** Keeps the numbers of the saved pairs in view, so that they can be written on the tags. */
+/** Keeps the numbers of the saved receipts in view, so that they can be written on the tags. */
 export function ReceiptBatchRow({ receiptBatch }: { receiptBatch: ReceiptBatch }) {
   const { t } = useLingui();
   const styles = useStyles();

@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import { Banner } from '../../ui/banner';
 import { useStoredQuickReceiptQuery } from './stored-quick-receipt';
 
-/** Leads back to the Quick receipt that was open when the app last ended, if there was one. */
+/** Reopens the Quick receipt that was open when the app last ended, if there was one. */
 export function UnsavedReceiptBanner() {
   const { t } = useLingui();
   const router = useRouter();

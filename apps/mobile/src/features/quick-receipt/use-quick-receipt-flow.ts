@@ -11,7 +11,7 @@ import type { QuickReceipt, ReceiptBatch } from './stored-quick-receipt';
 
 export type QuickReceiptFlow = ReturnType<typeof useQuickReceiptFlow>;
 
-/** Leads from one pair's form to the next, and from the last one to the share preview. */
+/** Navigates from each receipt of a batch to the next, and from the last to the share preview. */
 export function useQuickReceiptFlow(
   stored: QuickReceipt | null,
   prefilledValues?: ReceiptFormValues,
@@ -34,7 +34,7 @@ export function useQuickReceiptFlow(
     return [...earlierReceipts, { id, number, customerId: customer.id }];
   }
 
-  function startNextPair(receipt: Receipt) {
+  function startNextReceipt(receipt: Receipt) {
     const { number: receiptNumber, orderDate, pickupDate } = receipt;
     const customer = { mode: 'saved', ...receipt.customer } as const;
     setCurrent({
@@ -61,7 +61,7 @@ export function useQuickReceiptFlow(
     initialValues: current.values,
     receiptBatch: current.receiptBatch,
     isRestored: current === stored,
-    startNextPair,
+    startNextReceipt,
     finishBatch: (receipt: Receipt) => shareBatch(addToBatch(receipt)),
     closeForm,
   };

@@ -22,8 +22,8 @@ export function RackLocationSheet({ receipt, onDismissed }: RackLocationSheetPro
   const { t } = useLingui();
   const { callEndpoint } = useApi();
   const form = useSchemaForm(formSchema, { rackLocation: receipt.rackLocation ?? '' });
-  const [isOpen, setIsOpen] = useState(true);
-  const closeSheet = () => setIsOpen(false);
+  const [isVisible, setIsVisible] = useState(true);
+  const closeSheet = () => setIsVisible(false);
   const setRackLocation = useReceiptMutation<{
     receipt: ReceiptSummary;
     rackLocation: string | null;
@@ -38,7 +38,7 @@ export function RackLocationSheet({ receipt, onDismissed }: RackLocationSheetPro
 
   return (
     <FormSheet
-      visible={isOpen}
+      visible={isVisible}
       title={t`Where is it waiting?`}
       hasUnsavedInput={form.formState.isDirty}
       onClose={closeSheet}

@@ -17,8 +17,8 @@ import { ReceiptStatusBadge } from '../receipts/receipt-status-badge';
 import { ReworkLinks } from '../rework/rework-links';
 import { CustomerCard } from './customer-card';
 import { ItemCards } from './item-cards';
+import { ReceiptDetailFooter } from './receipt-detail-footer';
 import { ReceiptDetailSkeleton } from './receipt-detail-skeleton';
-import { ReceiptFooter } from './receipt-footer';
 import { ReceiptHistory } from './receipt-history';
 import { ReceiptMenu } from './receipt-menu';
 import { ReceiptSheets, type OpenSheet } from './receipt-sheets';
@@ -98,7 +98,7 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
           )}
         </QueryView>
       </ScreenScrollView>
-      <ReceiptFooter
+      <ReceiptDetailFooter
         receipt={receipt}
         onHandOver={() => setOpenSheet({ name: 'handover', receipt })}
       />

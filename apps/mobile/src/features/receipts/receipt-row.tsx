@@ -76,7 +76,7 @@ export const ReceiptRow = memo(function ReceiptRow({
         </Pressable>
         {hasNextAction && <NextActionButton receipt={receipt} onHandOver={onHandOver} />}
       </View>
-      {variant === 'uncollected' && <ReminderRowFooter receipt={receipt} />}
+      {variant === 'awaitingPickup' && <ReminderRowFooter receipt={receipt} />}
       {variant === 'searchResult' && receipt.status === 'open' && (
         <HandoverRowFooter receiptNumber={receipt.number} onHandOver={() => onHandOver(receipt)} />
       )}

@@ -22,7 +22,7 @@ export function useCustomerMessageQuery(receiptIds: string, kind: MessageKind) {
   return useQuery({
     queryKey: [...CUSTOMERS_QUERY_KEY, 'message', { receiptIds, kind }],
     queryFn: () => callEndpoint(getCustomerMessageEndpoint, { receiptIds, kind }),
-    // A message kept from an earlier visit could state an outdated balance to the customer.
+    // A cached message could state an outdated balance to the customer.
     gcTime: 0,
     // Another device may be the one that is uploading.
     refetchInterval: ({ state }) =>

@@ -34,17 +34,17 @@ export function ReviewStep({
         {customer.mode !== 'search' && (
           <CustomerSummaryRow
             customer={customer}
-            onPress={() => steps.jumpTo({ step: 'customer', itemIndex: 0 })}
+            onPress={() => steps.jumpToPosition({ step: 'customer', itemIndex: 0 })}
           />
         )}
         <ListRow
           icon={Calendar}
           title={t`Pickup ${pickupDate}`}
           subtitle={notes.trim()}
-          onPress={() => steps.jumpTo({ step: 'pickup', itemIndex: 0 })}
+          onPress={() => steps.jumpToPosition({ step: 'pickup', itemIndex: 0 })}
         />
       </RowGroup>
-      <ItemSummaryList savedPhotos={savedPhotos} onSelect={steps.jumpTo} />
+      <ItemSummaryList savedPhotos={savedPhotos} onSelect={steps.jumpToPosition} />
       <AddItemButton itemCount={steps.itemCount} onAdd={steps.addItem} />
       <Card>
         <KeyValueRow label={t`Total`} value={format.formatAmount(total)} emphasized />

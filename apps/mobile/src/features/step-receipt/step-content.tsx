@@ -27,7 +27,7 @@ export function StepContent({ steps, sync }: StepContentProps) {
         <ItemSummaryList
           onlyItemIndex={itemIndex - 1}
           savedPhotos={sync.savedPhotos}
-          onSelect={steps.jumpTo}
+          onSelect={steps.jumpToPosition}
         />
       )}
       <StepTitle steps={steps} />

@@ -38,9 +38,9 @@ export function StepHeader({ position, sync, allowRemoval }: StepHeaderProps) {
 
   // With unsaved input, `router.back` opens the discard confirmation.
   function closeForm() {
-    const isDraftGone = sync.remoteChange === 'discarded' || sync.remoteChange === 'finished';
+    const isDraftRemoved = sync.remoteChange === 'discarded' || sync.remoteChange === 'finished';
     const hasContent = isDirty || sync.hasSavedDraft;
-    if (isDraftGone || !hasContent || !sync.canSaveDraft()) {
+    if (isDraftRemoved || !hasContent || !sync.canSaveDraft()) {
       router.back();
     } else if (isDirty) {
       sync.saveDraft(position, { onSuccess: leaveSavedDraft, onError: () => router.back() });

@@ -35,7 +35,7 @@ export function StepProgress({ steps }: { steps: StepNavigation }) {
             role="tab"
             aria-label={t(label)}
             aria-selected={isCurrent}
-            onPress={() => steps.jumpTo({ step: firstStep, itemIndex: 0 })}
+            onPress={() => steps.jumpToPosition({ step: firstStep, itemIndex: 0 })}
             style={styles.section}
           >
             <ProgressBar label={t(label)} progress={progress} />

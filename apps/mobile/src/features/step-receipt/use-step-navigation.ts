@@ -36,7 +36,7 @@ export function useStepNavigation(initialPosition: DraftPosition | undefined, sy
   }
 
   /** Leaves the current step even if it is incomplete, but not while it holds unreadable text. */
-  function jumpTo(nextPosition: DraftPosition) {
+  function jumpToPosition(nextPosition: DraftPosition) {
     if (sync.canSaveDraft()) {
       enterPosition(nextPosition);
     } else {
@@ -44,7 +44,7 @@ export function useStepNavigation(initialPosition: DraftPosition | undefined, sy
     }
   }
 
-  async function advanceTo(nextPosition: DraftPosition) {
+  async function advanceToPosition(nextPosition: DraftPosition) {
     if (await validateStep()) {
       enterPosition(nextPosition);
     }
@@ -76,9 +76,9 @@ export function useStepNavigation(initialPosition: DraftPosition | undefined, sy
     /** Changes with the step and with the item that it shows. */
     stepKey: `${step}:${fields[itemIndex]?.id}`,
     nextStep: next?.step,
-    goBack: previous && (() => jumpTo(previous)),
-    goForward: () => next && advanceTo(next),
-    jumpTo,
+    goBack: previous && (() => jumpToPosition(previous)),
+    goForward: () => next && advanceToPosition(next),
+    jumpToPosition,
     showFirstInvalidStep,
     addItem,
     removeItem,

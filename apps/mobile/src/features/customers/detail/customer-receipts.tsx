@@ -19,7 +19,7 @@ function openReceipt(receiptId: string) {
   router.navigate(`/receipts/${receiptId}`);
 }
 
-/** One scrolling list: `header`, the open jobs, then the virtualized past receipts. */
+/** One scrolling list: `header`, the active receipts, then the virtualized past receipts. */
 export function CustomerReceipts({ customer, header }: { customer: Customer; header: ReactNode }) {
   const { t } = useLingui();
   const formatDateRange = useFormatDateRange();

@@ -6,7 +6,7 @@ import {
 import { useState } from 'react';
 import { useDependencies } from '../../../app-dependencies';
 import { useHasPermission } from '../../../session/membership-context';
-import { useAnnotatePhotoMutation } from '../photo-queries';
+import { useAnnotatePhoto } from '../photo-queries';
 import type { AnnotatedPhoto } from '../photo-status';
 import type { AnnotationSession } from './annotation-editor';
 import { DiscardAnnotationsConfirmation } from './discard-annotations-confirmation';
@@ -26,7 +26,7 @@ interface SessionState {
 export function useReceiptAnnotationSession(receiptId: string, viewedPhotoId: string | null) {
   const { haptics } = useDependencies();
   const canChangeSaved = useHasPermission('editReceipts');
-  const { mutate, isPending } = useAnnotatePhotoMutation();
+  const { mutate, isPending } = useAnnotatePhoto();
   const [state, setState] = useState<SessionState | null>(null);
 
   function startSession({ id: photoId, annotations }: AnnotatedPhoto) {

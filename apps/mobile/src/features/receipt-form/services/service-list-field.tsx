@@ -33,14 +33,14 @@ function ServiceList({ itemIndex, catalog }: { itemIndex: number; catalog: Servi
     <Field error={selectionError}>
       <RowGroup>
         {options.map((option) => (
-          <ServiceRow key={option.service.id} option={option} />
+          <ServiceOptionRow key={option.service.id} option={option} />
         ))}
       </RowGroup>
     </Field>
   );
 }
 
-function ServiceRow({ option }: { option: ServiceOption }) {
+function ServiceOptionRow({ option }: { option: ServiceOption }) {
   const { t } = useLingui();
   const format = useFormat();
   const { isSelected, priceError } = option;

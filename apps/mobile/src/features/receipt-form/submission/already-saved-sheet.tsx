@@ -33,7 +33,7 @@ export function AlreadySavedSheet({
   const [outcome, setOutcome] = useState<{ callback: () => void } | null>(null);
   const receiptNumber = receipt.number;
 
-  function continueWith(finalReceipt: Receipt) {
+  function closeWithReceipt(finalReceipt: Receipt) {
     setOutcome({ callback: () => onUpdated(finalReceipt) });
   }
 
@@ -48,7 +48,7 @@ export function AlreadySavedSheet({
           <SaveButton
             label={t`Update receipt ${receiptNumber}`}
             pending={updateReceipt.isPending}
-            onPress={() => updateReceipt.mutate(input, { onSuccess: continueWith })}
+            onPress={() => updateReceipt.mutate(input, { onSuccess: closeWithReceipt })}
           />
           <SaveButton
             label={t`Save as a separate receipt`}
@@ -60,7 +60,7 @@ export function AlreadySavedSheet({
             label={t`Keep it as saved`}
             variant="ghost"
             disabled={updateReceipt.isPending}
-            onPress={() => continueWith(receipt)}
+            onPress={() => closeWithReceipt(receipt)}
           />
         </>
       }

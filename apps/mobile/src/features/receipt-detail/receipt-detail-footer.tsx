@@ -16,12 +16,12 @@ import { useChangeReceiptStatus } from '../receipts/use-change-receipt-status';
 import { ReworkButton } from '../rework/rework-button';
 import { getSharePreviewHref } from '../sharing/get-share-preview-href';
 
-interface ReceiptFooterProps {
+interface ReceiptDetailFooterProps {
   receipt: ReceiptSummary;
   onHandOver: () => void;
 }
 
-export function ReceiptFooter({ receipt, onHandOver }: ReceiptFooterProps) {
+export function ReceiptDetailFooter({ receipt, onHandOver }: ReceiptDetailFooterProps) {
   const { t } = useLingui();
   const router = useRouter();
   const changeStatus = useChangeReceiptStatus();

@@ -130,14 +130,24 @@ describe('code screen', () => {
   });
 
   test('clears the field when a new code is sent', async () => {
-    const { api, user, codeField } = await renderCodeScreen();
+    const { user, codeField } = await renderCodeScreen();
     await user.paste(codeField, '4829');
 
     await user.press(screen.getByRole('button', { name: 'Send a new code' }));
 
     await screen.findByText('A new code is on its way.');
     expect(codeField).toHaveDisplayValue('');
-    expect(api.getRequests(createSignInCodeEndpoint)).toHaveLength(2);
+  });
+
+  test('requests a new code for the same email', async () => {
+    const { api, user } = await renderCodeScreen();
+
+    await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+    expect(api.getRequests(createSignInCodeEndpoint)).toMatchObject([
+      { email: 'sam+shop@example.com' },
+      { email: 'sam+shop@example.com' },
+    ]);
   });
 
   test('returns to the typed email on Cancel', async () => {

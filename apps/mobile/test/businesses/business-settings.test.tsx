@@ -5,6 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildBusiness } from '../support/builders/build-account';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { chooseOption, pressButton } from '../support/user-actions';
 
 function renderSettings(url, accountOverrides = {}) {
   const api = createFakeApi();
@@ -16,15 +17,6 @@ function renderSettings(url, accountOverrides = {}) {
     currencies: [{ code: 'USD', name: 'US Dollar' }],
   });
   return renderApp({ url, api, account: buildAccount(accountOverrides) });
-}
-
-async function chooseOption(user, fieldName, optionName) {
-  await user.press(await screen.findByRole('button', { name: fieldName }));
-  await user.press(await screen.findByRole('radio', { name: optionName }));
-}
-
-function pressSave(user) {
-  return user.press(screen.getByRole('button', { name: 'Save' }));
 }
 
 test("an employee sees their permissions instead of the owner's controls", async () => {
@@ -56,7 +48,7 @@ test('saving the details returns to My business with the new name', async () => 
   api.respond(updateBusinessEndpoint, buildBusiness({ name: 'Sole Mates' }));
   api.respond(getAccountEndpoint, buildAccount({ business: { name: 'Sole Mates' } }));
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('Sole Mates')).toBeOnTheScreen();
   expect(screen).toHavePathname('/business');
@@ -66,7 +58,7 @@ test('explains an incomplete phone', async () => {
   const { user } = await renderSettings('/business/details');
   await user.paste(await screen.findByLabelText('Phone'), '212 555');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('This phone number is too short.')).toBeOnTheScreen();
 });
@@ -83,7 +75,7 @@ test('a change of country keeps the phone and a locked currency', async () => {
   });
   await chooseOption(user, 'Country, United States', 'Ireland');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(api.getRequests(updateBusinessEndpoint)).toMatchObject([
     { countryCode: 'IE', timeZone: 'Europe/Dublin', phone: '+12125550147', currency: 'USD' },
@@ -109,7 +101,7 @@ test('a failed save keeps the typed footer', async () => {
   api.reject(updateBusinessEndpoint, 'internalError');
   await user.paste(await screen.findByLabelText('Text at the bottom of every receipt'), 'Thanks');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Thanks')).toBeOnTheScreen();

@@ -10,6 +10,7 @@ import { buildPage } from '../support/builders/build-page';
 import { buildService } from '../support/builders/build-service';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/user-actions';
 
 const HALF_SOLE = buildService({ name: 'Half-sole', listPrice: 6_000 });
 const ARCHIVED_DYEING = buildService({ name: 'Dyeing', archived: true });
@@ -28,10 +29,6 @@ async function fillNewService(user, name) {
 async function editHalfSolePrice(user, priceText) {
   await user.press(await screen.findByRole('button', { name: /Half-sole/ }));
   await user.paste(await screen.findByLabelText('List price'), priceText);
-}
-
-function pressSave(user) {
-  return user.press(screen.getByRole('button', { name: 'Save' }));
 }
 
 test('shows a skeleton while the services load', async () => {
@@ -59,7 +56,7 @@ test('lists a service after it is added', async () => {
   api.respond(createServiceEndpoint, zipperRepair);
   api.respond(listServicesEndpoint, buildPage([HALF_SOLE, zipperRepair]));
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByRole('button', { name: /Zipper repair/ })).toBeOnTheScreen();
 });
@@ -68,7 +65,7 @@ test('a price edit does not send the name', async () => {
   const { api, user } = await renderServices();
   await editHalfSolePrice(user, '62.50');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(api.getRequests(updateServiceEndpoint)).toEqual([
     { serviceId: HALF_SOLE.id, listPrice: 6_250, language: 'en' },
@@ -80,7 +77,7 @@ test('a rename does not send the price', async () => {
   await user.press(await screen.findByRole('button', { name: /Half-sole/ }));
   await user.paste(await screen.findByLabelText('Service name'), 'Rubber half-sole');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(api.getRequests(updateServiceEndpoint)).toEqual([
     { serviceId: HALF_SOLE.id, name: 'Rubber half-sole', language: 'en' },
@@ -91,7 +88,7 @@ test('explains an invalid price', async () => {
   const { user } = await renderServices();
   await editHalfSolePrice(user, '-5');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('The amount cannot be negative.')).toBeOnTheScreen();
 });
@@ -104,7 +101,7 @@ test.each([
   api.reject(createServiceEndpoint, 'serviceNameInUse', { archived });
   await fillNewService(user, 'Dyeing');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -113,12 +110,12 @@ test('an edit after a lost response updates the service that was created', async
   const { api, user } = await renderServices();
   api.reject(createServiceEndpoint, 'networkUnavailable');
   await fillNewService(user, 'Zipper repair');
-  await pressSave(user);
+  await pressButton(user, 'Save');
   await screen.findByText('The server cannot be reached. Check your connection.');
   api.reject(createServiceEndpoint, 'idConflict');
   await user.paste(screen.getByLabelText('List price'), '18');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   const [{ id }] = api.getRequests(createServiceEndpoint);
   expect(api.getRequests(updateServiceEndpoint)).toMatchObject([
@@ -192,7 +189,7 @@ test('is read-only without manageServices and says why', async () => {
   expect(screen.queryByRole('button', { name: /Half-sole|Add service/ })).toBeNull();
 });
 
-test('a save after the permission was withdrawn says what happened', async () => {
+test('a save after the permission was revoked reports the permission change', async () => {
   const { api, user } = await renderServices({
     member: { role: 'employee', permissions: ['manageServices'] },
   });
@@ -200,7 +197,7 @@ test('a save after the permission was withdrawn says what happened', async () =>
   api.reject(updateServiceEndpoint, 'permissionRequired');
   api.respond(getAccountEndpoint, buildAccount({ member: { role: 'employee' } }));
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText(/The owner changed your permissions/)).toBeOnTheScreen();
 });

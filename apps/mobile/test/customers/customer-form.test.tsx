@@ -8,6 +8,7 @@ import { buildAccount } from '../support/builders/build-account';
 import { buildCustomer } from '../support/builders/build-customer';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/user-actions';
 
 const account = buildAccount({ business: { plan: 'premium' } });
 const MARIA = buildCustomer({ version: 3 });
@@ -28,15 +29,11 @@ async function renderEditFormWithNotes(notes) {
   return app;
 }
 
-function pressSave(user) {
-  return user.press(screen.getByRole('button', { name: 'Save' }));
-}
-
 test('adds a customer and opens their page', async () => {
   const { api, user } = await renderFilledNewForm();
   api.respond(createCustomerEndpoint, MARIA);
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   await waitFor(() => expect(screen).toHavePathname(`/customers/${MARIA.id}`));
   expect(api.getRequests(createCustomerEndpoint)).toMatchObject([
@@ -47,7 +44,7 @@ test('adds a customer and opens their page', async () => {
 test('explains an invalid phone', async () => {
   const { user } = await renderFilledNewForm('212 555');
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('This phone number is too short.')).toBeOnTheScreen();
 });
@@ -56,7 +53,7 @@ test('names the customer who has the phone and opens them', async () => {
   const { api, user } = await renderFilledNewForm();
   const customer = buildCustomer({ name: 'Jonas Weber' });
   api.reject(createCustomerEndpoint, 'phoneInUse', { customer });
-  await pressSave(user);
+  await pressButton(user, 'Save');
   await screen.findByText('This number belongs to Jonas Weber');
 
   await user.press(screen.getByRole('button', { name: 'Open that customer' }));
@@ -67,10 +64,10 @@ test('names the customer who has the phone and opens them', async () => {
 test('a retry sends the same id', async () => {
   const { api, user } = await renderFilledNewForm();
   api.reject(createCustomerEndpoint, 'networkUnavailable');
-  await pressSave(user);
+  await pressButton(user, 'Save');
   await screen.findByText(/The server cannot be reached/);
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   const [firstRequest, secondRequest] = api.getRequests(createCustomerEndpoint);
   expect(secondRequest).toEqual(firstRequest);
@@ -79,10 +76,10 @@ test('a retry sends the same id', async () => {
 test('updates the customer that an unacknowledged attempt created', async () => {
   const { api, user } = await renderFilledNewForm();
   api.reject(createCustomerEndpoint, 'idConflict', { customer: { ...MARIA, name: 'Maria' } });
-  await pressSave(user);
+  await pressButton(user, 'Save');
   await screen.findByText(/Save again to replace them/);
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(api.getRequests(updateCustomerEndpoint)).toMatchObject([
     { customerId: MARIA.id, name: 'Maria Lopez' },
@@ -94,7 +91,7 @@ test('the page shows the edit after saving', async () => {
   api.respond(updateCustomerEndpoint, ({ notes }) => ({ ...MARIA, notes, version: 4 }));
   api.defer(getCustomerEndpoint);
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(await screen.findByText('Leather soles')).toBeOnTheScreen();
 });
@@ -106,7 +103,7 @@ test('sends the version that the form opened with, despite a background refetch'
   await setOnline(true);
   await screen.findByText('Maria Garcia', { includeHiddenElements: true });
 
-  await pressSave(user);
+  await pressButton(user, 'Save');
 
   expect(api.getRequests(updateCustomerEndpoint)).toMatchObject([{ version: 3 }]);
 });
@@ -116,7 +113,7 @@ describe("after another device's edit", () => {
     const app = await renderEditFormWithNotes('Leather soles');
     const customer = { ...MARIA, name: 'Maria Garcia', notes: 'Rubber soles', version: 4 };
     app.api.reject(updateCustomerEndpoint, 'versionConflict', { customer });
-    await pressSave(app.user);
+    await pressButton(app.user, 'Save');
     await screen.findByText(/Save again to replace them/);
     return app;
   }
@@ -131,7 +128,7 @@ describe("after another device's edit", () => {
   test("the next save keeps that device's changes to the other fields", async () => {
     const { api, user } = await renderConflict();
 
-    await pressSave(user);
+    await pressButton(user, 'Save');
 
     expect(api.getRequests(updateCustomerEndpoint).at(-1)).toMatchObject({
       name: 'Maria Garcia',

@@ -4,6 +4,7 @@ import { joinBusinessEndpoint } from '@shoe-repair/contract/team';
 import { screen } from '@testing-library/react-native';
 import { buildAccount, buildBusiness, buildMember } from '../support/builders/build-account';
 import { renderApp } from '../support/render-app';
+import { chooseOption, pressButton } from '../support/user-actions';
 
 const REGIONS = {
   countries: [
@@ -33,10 +34,6 @@ function respondWithMembership(api, endpoint, output) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 describe('creating a business', () => {
   async function renderFilledForm(dependencies = {}) {
     const app = await renderWelcome(dependencies);
@@ -44,11 +41,6 @@ describe('creating a business', () => {
     await app.user.paste(await screen.findByLabelText('Business name'), 'Corner Cobbler');
     await app.user.paste(screen.getByLabelText('Your name'), 'Sam Porter');
     return app;
-  }
-
-  async function chooseOption(user, fieldName, optionName) {
-    await pressButton(user, fieldName);
-    await user.press(await screen.findByRole('radio', { name: optionName }));
   }
 
   test("uses the device's country, currency, time zone and language", async () => {

@@ -151,7 +151,7 @@ describe('voiding', () => {
     ]);
   });
 
-  test("explains why an employee cannot void a colleague's payment", async () => {
+  test("explains why an employee cannot void another member's payment", async () => {
     const account = buildAccount({ member: { role: 'employee' } });
     const payments = [buildPayment({ amount: 3_000, memberId: randomUUID() })];
     const { user } = await renderReceipt(buildReceipt({ paidAmount: 3_000, payments }), {

@@ -11,7 +11,7 @@ import { pickPhotos } from './pick-photos';
 
 const AFTER_ALL_RETRIES = { timeout: 15_000, interval: 500 };
 
-async function renderReceipt(photos, options = {}) {
+async function renderPhotoGrid(photos, options = {}) {
   const item = buildItem({ photos });
   const receipt = buildReceipt({ items: [item] });
   const api = createFakeApi();
@@ -40,7 +40,7 @@ async function openViewer({ user }, name = /^Photo 1 of/) {
 
 test('loads only the thumbnail, with the session token', async () => {
   const photo = buildPhoto();
-  const { receipt } = await renderReceipt([photo]);
+  const { receipt } = await renderPhotoGrid([photo]);
 
   const image = await screen.findByTestId('photo-thumbnail');
 
@@ -55,7 +55,7 @@ test('loads only the thumbnail, with the session token', async () => {
 
 describe('uploads', () => {
   test('shows the progress of a slow upload', async () => {
-    const app = await renderReceipt([]);
+    const app = await renderPhotoGrid([]);
     app.photoStore.suspendUploads('a.jpg', 0.4);
 
     await pickPhotos(app, ['a.jpg']);
@@ -66,7 +66,7 @@ describe('uploads', () => {
   });
 
   test('flags the photo whose retries failed', async () => {
-    const app = await renderReceipt([]);
+    const app = await renderPhotoGrid([]);
     app.photoStore.abortUploads('b.jpg');
 
     await pickPhotos(app, ['a.jpg', 'b.jpg', 'c.jpg']);
@@ -78,7 +78,7 @@ describe('uploads', () => {
   });
 
   test('shows the flagged photo as the thumbnail of its receipt on Home', async () => {
-    const app = await renderReceipt([buildPhoto()]);
+    const app = await renderPhotoGrid([buildPhoto()]);
     app.photoStore.abortUploads('a.jpg');
     await pickPhotos(app, ['a.jpg']);
     await screen.findByText('Photo not uploaded', {}, AFTER_ALL_RETRIES);
@@ -91,7 +91,7 @@ describe('uploads', () => {
   });
 
   test('uploads a flagged photo on Retry', async () => {
-    const app = await renderReceipt([]);
+    const app = await renderPhotoGrid([]);
     app.photoStore.abortUploads('a.jpg');
     await pickPhotos(app, ['a.jpg']);
     const retryButton = await screen.findByRole('button', { name: 'Retry' }, AFTER_ALL_RETRIES);
@@ -103,8 +103,8 @@ describe('uploads', () => {
     expect(app.photoStore.getStoredSourceUris()).toEqual([]);
   });
 
-  test('names the cause when a colleague filled the item first', async () => {
-    const app = await renderReceipt([]);
+  test('names the cause when another member reached the photo limit first', async () => {
+    const app = await renderPhotoGrid([]);
     app.api.reject(declarePhotosEndpoint, 'photoLimitExceeded');
 
     await pickPhotos(app, ['a.jpg']);
@@ -115,7 +115,7 @@ describe('uploads', () => {
   });
 
   test('explains a photo that is pending on another device', async () => {
-    await renderReceipt([buildPhoto({ isUploaded: false })]);
+    await renderPhotoGrid([buildPhoto({ isUploaded: false })]);
 
     expect(await screen.findByText(/1 photo has not arrived yet/)).toBeOnTheScreen();
   });
@@ -127,7 +127,7 @@ describe('uploads', () => {
       (api) => api.respond(getAccountEndpoint, buildAccount({ membership: null })),
     ],
   ])('deletes pending photos and cached images when %s', async (_cause, revokeAccess) => {
-    const app = await renderReceipt([]);
+    const app = await renderPhotoGrid([]);
     app.photoStore.suspendUploads('a.jpg');
     await pickPhotos(app, ['a.jpg']);
     await app.setOnline(false);
@@ -142,7 +142,7 @@ describe('uploads', () => {
 
 describe('viewer', () => {
   test('opens at the pressed photo', async () => {
-    const app = await renderReceipt([buildPhoto(), buildPhoto()]);
+    const app = await renderPhotoGrid([buildPhoto(), buildPhoto()]);
 
     await openViewer(app, 'Photo 2 of 2');
 
@@ -150,7 +150,7 @@ describe('viewer', () => {
   });
 
   test('moves to the photo whose thumbnail is pressed', async () => {
-    const app = await renderReceipt([buildPhoto(), buildPhoto()]);
+    const app = await renderPhotoGrid([buildPhoto(), buildPhoto()]);
     await openViewer(app);
 
     await app.user.press(screen.getByRole('tab', { name: 'Photo 2 of 2' }));
@@ -159,7 +159,7 @@ describe('viewer', () => {
   });
 
   test('loads the full size again on Retry', async () => {
-    const app = await renderReceipt([buildPhoto()]);
+    const app = await renderPhotoGrid([buildPhoto()]);
     await openViewer(app);
     await fireEvent(screen.getByTestId('photo-full'), 'error', {
       nativeEvent: { error: 'timeout' },
@@ -174,7 +174,7 @@ describe('viewer', () => {
 describe('removal', () => {
   test('removes a photo after confirmation', async () => {
     const photo = buildPhoto();
-    const app = await renderReceipt([photo, buildPhoto()]);
+    const app = await renderPhotoGrid([photo, buildPhoto()]);
     await openViewer(app);
     await app.user.press(screen.getByRole('button', { name: 'Remove photo' }));
 
@@ -185,7 +185,7 @@ describe('removal', () => {
   });
 
   test('is disabled while offline', async () => {
-    const app = await renderReceipt([buildPhoto()]);
+    const app = await renderPhotoGrid([buildPhoto()]);
     await openViewer(app);
     await app.setOnline(false);
 
@@ -202,7 +202,7 @@ describe('removal', () => {
     'shows $buttonCount Remove buttons to an employee with $permissions when isUploaded is $isUploaded',
     async ({ permissions, isUploaded, buttonCount }) => {
       const account = buildAccount({ member: { role: 'employee', permissions } });
-      const app = await renderReceipt([buildPhoto({ isUploaded })], { account });
+      const app = await renderPhotoGrid([buildPhoto({ isUploaded })], { account });
 
       await openViewer(app);
 

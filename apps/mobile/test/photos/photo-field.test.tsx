@@ -28,7 +28,7 @@ test('shows a photo before its encoding has finished', async () => {
   expect(getTileLabels()).toEqual(['Photo 1 of 1']);
 });
 
-test('asks the gallery for no more photos than the item has room for', async () => {
+test('limits the gallery selection to the remaining photo count', async () => {
   const app = await renderQuickReceipt();
   await pickPhotos(app, ['a.jpg', 'b.jpg']);
 

@@ -24,7 +24,7 @@ function buildAnnotatedReceipt(annotations) {
   return { ...RECEIPT, items: [{ ...ITEM, photos: [{ ...PHOTO, annotations }] }] };
 }
 
-function renderReceipt(receipt, options = {}) {
+function renderAnnotatedReceipt(receipt, options = {}) {
   const api = createFakeApi();
   api.respond(getReceiptEndpoint, receipt);
   api.respond(annotatePhotoEndpoint, ({ annotations }) => buildAnnotatedReceipt(annotations));
@@ -32,7 +32,7 @@ function renderReceipt(receipt, options = {}) {
 }
 
 async function renderEditor(annotations, options) {
-  const app = await renderReceipt(buildAnnotatedReceipt(annotations), options);
+  const app = await renderAnnotatedReceipt(buildAnnotatedReceipt(annotations), options);
   await openAnnotationEditor(app);
   return app;
 }
@@ -45,7 +45,7 @@ async function saveWithConflict({ api, pressButton }, storedAnnotations) {
 }
 
 test('a tile states its annotation count', async () => {
-  await renderReceipt(buildAnnotatedReceipt([SCUFF, STAIN]));
+  await renderAnnotatedReceipt(buildAnnotatedReceipt([SCUFF, STAIN]));
 
   const tile = await screen.findByRole('button', { name: 'Photo 1 of 1, 2 damage marks' });
 
@@ -56,7 +56,7 @@ test('the history describes a change', async () => {
   const change = { type: 'photosAnnotated', addedCount: 2, changedCount: 0, removedCount: 1 };
   const events = [{ id: RECEIPT.id, createdAt: CURRENT_TIME, memberName: 'Sam', change }];
 
-  await renderReceipt({ ...RECEIPT, events });
+  await renderAnnotatedReceipt({ ...RECEIPT, events });
 
   expect(await screen.findByText('2 damage marks added\n1 damage mark removed')).toBeOnTheScreen();
 });

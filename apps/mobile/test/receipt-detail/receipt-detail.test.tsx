@@ -23,7 +23,7 @@ async function selectMenuAction(user, name) {
 }
 
 describe('content', () => {
-  test('says so when the receipt does not exist', async () => {
+  test('shows an error when the receipt does not exist', async () => {
     const api = createFakeApi();
     api.reject(getReceiptEndpoint, 'notFound');
 
@@ -100,7 +100,7 @@ describe('permissions', () => {
     ['Edit receipt', 'Ask the owner for permission to edit receipts.'],
     ['Cancel receipt', 'Ask the owner for permission to edit receipts.'],
     ['Correct name or phone', 'Ask the owner or whoever took this receipt in.'],
-  ])('%s explains itself to an employee without permission', async (label, explanation) => {
+  ])('%s states the restriction to an employee without permission', async (label, explanation) => {
     const account = buildAccount({ member: { role: 'employee' } });
     const { user } = await renderReceipt(buildReceipt({ createdBy: randomUUID() }), { account });
 

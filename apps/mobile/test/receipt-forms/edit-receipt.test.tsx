@@ -1,5 +1,6 @@
 import { editReceiptEndpoint, getReceiptEndpoint } from '@shoe-repair/contract/receipts';
 import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { pickPhotos } from '../photos/pick-photos';
 import { buildAccount } from '../support/builders/build-account';
 import { buildItem, buildPhoto, buildReceipt } from '../support/builders/build-receipt';
 import { createFakeApi } from '../support/fake-api';
@@ -134,14 +135,8 @@ test.each(['versionConflict', 'idConflict'])(
 
 test("refuses more than 8 photos after a merge with another device's photos", async () => {
   const receipt = buildReceipt();
-  const { api, dependencies, pressButton } = await renderEditForm(receipt);
-  dependencies.photoPicker.pickPhotos.mockResolvedValue({
-    status: 'picked',
-    uris: ['file:///a.jpg'],
-  });
-  await pressButton(/Add photo/);
-  await pressButton('Take a photo');
-  await screen.findByRole('button', { name: /Photo 1 of 1/ });
+  const { api, user, dependencies, pressButton } = await renderEditForm(receipt);
+  await pickPhotos({ user, dependencies }, ['a.jpg']);
   const items = [{ ...receipt.items[0], photos: Array.from({ length: 8 }, () => buildPhoto()) }];
   api.respond(getReceiptEndpoint, { ...receipt, version: 2, items });
   api.reject(editReceiptEndpoint, 'versionConflict');

@@ -211,13 +211,24 @@ describe('payment', () => {
     expect((await submitForm(form)).payment).toMatchObject({ amount: 6_000 });
   });
 
-  test('a card payment above the total is refused until the total covers it', async () => {
+  async function renderCardOverpayment() {
     const form = await renderQuickReceipt();
     await form.user.press(screen.getByRole('radio', { name: 'Card' }));
     await form.fillField('Paid now', '100');
+    return form;
+  }
+
+  test('refuses a card payment above the total', async () => {
+    const form = await renderCardOverpayment();
 
     expect(await submitForm(form)).toBeUndefined();
     expect(screen.getByText('That is more than the total.')).toBeOnTheScreen();
+  });
+
+  test('clears the overpayment error when the total covers the payment', async () => {
+    const form = await renderCardOverpayment();
+    await submitForm(form);
+    await screen.findByText('That is more than the total.');
 
     await form.toggleCheckbox(/Heel replacement/);
 

@@ -1,6 +1,7 @@
 import { declarePhotosEndpoint } from '@shoe-repair/contract/photos';
 import { createReceiptEndpoint, getReceiptEndpoint } from '@shoe-repair/contract/receipts';
 import { screen, waitFor } from '@testing-library/react-native';
+import { pickPhotos } from '../photos/pick-photos';
 import { buildAccount } from '../support/builders/build-account';
 import { buildItem, buildReceipt } from '../support/builders/build-receipt';
 import { simulateAndroidBack } from '../support/simulate-android-back';
@@ -44,7 +45,7 @@ test('Save opens the share preview', async () => {
   expect(screen).toHaveSearchParams({ receiptIds: id, kind: 'receipt' });
 });
 
-test('the next pair keeps the customer and the dates, and clears the rest', async () => {
+test('the next receipt of a batch keeps the customer and the dates, and clears the rest', async () => {
   const { api, user, pressButton, toggleCheckbox, fillField } = await renderFilledForm();
   await user.press(screen.getByRole('radio', { name: 'Tomorrow' }));
   await pressButton('Add note');
@@ -65,7 +66,7 @@ test('the next pair keeps the customer and the dates, and clears the rest', asyn
   });
 });
 
-test('the share preview after the last pair covers the batch', async () => {
+test('the share preview after the last receipt covers the batch', async () => {
   const { api, pressButton, toggleCheckbox } = await renderFilledForm();
   await pressButton('Save and next pair');
   await screen.findByText('Saved so far');
@@ -78,7 +79,7 @@ test('the share preview after the last pair covers the batch', async () => {
   expect(screen).toHaveSearchParams({ receiptIds: `${first.id},${second.id}`, kind: 'receipt' });
 });
 
-test('closing an untouched next pair shares the saved pairs', async () => {
+test('closing the empty next form shares the saved receipts', async () => {
   const { pressButton } = await renderFilledForm();
   await pressButton('Save and next pair');
   await screen.findByText('Saved so far');
@@ -177,14 +178,8 @@ test('after an id conflict, a separate receipt gets new ids and the same input',
 
 test('after an id conflict, a member without editReceipts still adds the newer photos', async () => {
   const account = buildAccount({ member: { role: 'employee', permissions: [] } });
-  const { api, dependencies, pressButton } = await renderFilledForm({ account });
-  dependencies.photoPicker.pickPhotos.mockResolvedValue({
-    status: 'picked',
-    uris: ['file:///a.jpg'],
-  });
-  await pressButton(/Add photo/);
-  await pressButton('Take a photo');
-  await screen.findByRole('button', { name: /Photo 1 of 1/ });
+  const { api, user, dependencies, pressButton } = await renderFilledForm({ account });
+  await pickPhotos({ user, dependencies }, ['a.jpg']);
   arrangeIdConflict(api);
   await pressButton('Save');
 

@@ -5,6 +5,7 @@ import { buildCustomerContact } from '../support/builders/build-receipt';
 import { buildService } from '../support/builders/build-service';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/user-actions';
 
 export const HALF_SOLE = buildService({ name: 'Half-sole', listPrice: 6_000 });
 export const DYEING = buildService({ name: 'Dyeing', listPrice: 0 });
@@ -23,7 +24,7 @@ export async function renderReceiptForm({ api = createFakeApi(), ...options }) {
   const app = await renderApp({ api, ...options });
   return {
     ...app,
-    pressButton: async (name) => app.user.press(await screen.findByRole('button', { name })),
+    pressButton: (name) => pressButton(app.user, name),
     toggleCheckbox: async (name) => app.user.press(await screen.findByRole('checkbox', { name })),
     fillField: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
   };

@@ -154,7 +154,7 @@ test('records nothing when the share sheet is dismissed', async () => {
   expect(api.getRequests(recordMessageOpenedEndpoint)).toEqual([]);
 });
 
-test('says so when WhatsApp is not installed', async () => {
+test('shows an error when WhatsApp is not installed', async () => {
   const { pressButton, dependencies } = await openSharePreview();
   dependencies.urlOpener.openUrl.mockResolvedValue('unsupported');
 

@@ -63,7 +63,7 @@ describe('scanning', () => {
     expect(await screen.findByText(/will open as soon as the connection/)).toBeOnTheScreen();
   });
 
-  test('says so when the camera fails to start', async () => {
+  test('shows an error when the camera fails to start', async () => {
     await renderApp({ url: '/scan' });
 
     await fireEvent(await screen.findByTestId('scanner'), 'cameraError');

@@ -11,6 +11,7 @@ import { buildAccount, buildMember } from '../support/builders/build-account';
 import { buildPage } from '../support/builders/build-page';
 import { createFakeApi } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/user-actions';
 
 const EMPLOYEE = buildMember({
   id: '00000000-0000-4000-8000-0000000000e1',
@@ -33,10 +34,6 @@ function renderTeam({ url = '/team', employees = [EMPLOYEE], invites = [INVITE] 
   api.respond(listMembersEndpoint, buildPage([buildMember(), ...employees]));
   api.respond(listInvitesEndpoint, buildPage(invites));
   return renderApp({ url, api });
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 test('explains teams to an owner without employees or invites', async () => {

@@ -149,6 +149,15 @@ describe('saving', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('Close asks first if a payment was entered, because a draft stores none', async () => {
+    const { fillField, pressButton } = await resumeDraft(buildDraft({ step: 'review' }));
+    await fillField('Paid now', '30');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('Retry repeats a failed save', async () => {
     const { api, pressButton } = await resumeDraft(buildDraft({ step: 'pickup' }));
     api.reject(saveDraftEndpoint, 'networkUnavailable');

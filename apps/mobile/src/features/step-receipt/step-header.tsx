@@ -20,7 +20,7 @@ interface StepHeaderProps {
 export function StepHeader({ position, sync, allowRemoval }: StepHeaderProps) {
   const { t } = useLingui();
   const router = useRouter();
-  const { control } = useReceiptFormContext();
+  const { control, getValues } = useReceiptFormContext();
   const { isDirty } = useFormState({ control });
   const customer = useWatch({ control, name: 'customer' });
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -32,6 +32,12 @@ export function StepHeader({ position, sync, allowRemoval }: StepHeaderProps) {
   }
 
   function leaveSavedDraft() {
+    const { amount, isInFull } = getValues('payment');
+    if (isInFull || amount.trim() !== '') {
+      // The draft omits the payment, so this opens the discard confirmation.
+      router.back();
+      return;
+    }
     showSuccessToast(t`Kept under Drafts`);
     leaveScreen();
   }

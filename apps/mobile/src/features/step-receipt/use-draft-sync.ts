@@ -46,7 +46,8 @@ export function useDraftSync(initialDraft: Draft | null, initialValues: ReceiptF
 
   function setBase(draft: Draft, values: ReceiptFormValues) {
     baseRef.current = { version: draft.version, values };
-    form.resetDefaultValues(values);
+    // A draft stores no payment, so an entered payment remains unsaved input.
+    form.resetDefaultValues({ ...values, payment: initialValues.payment });
     photoQueue.attachPhotos(draft);
     setSavedDraft(draft);
   }

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
 import { CardList } from '../ui/card-list';
+import { getSearchResults } from './get-search-results';
 import { loadNextPage, NextPageStatus } from './next-page-status';
 import { QueryView } from './query-view';
 
@@ -20,8 +21,7 @@ export function PagedList<Row extends { id: string }>({
   footer,
   ...listProps
 }: PagedListProps<Row>) {
-  // Offline, the previous search's rows would stay indefinitely and read as this search's results.
-  const rows = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const rows = getSearchResults(query);
   return (
     <CardList
       {...listProps}

@@ -1,7 +1,7 @@
 import { updateServiceEndpoint } from '@shoe-repair/contract/catalog';
 import { listCustomerSuggestionsEndpoint } from '@shoe-repair/contract/customers';
 import { createReceiptEndpoint } from '@shoe-repair/contract/receipts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../support/builders/build-account';
 import { buildPage } from '../support/builders/build-page';
 import {
@@ -72,6 +72,21 @@ describe('customer', () => {
     await fillField(SEARCH_LABEL, '212-555-0147');
 
     expect(await screen.findByRole('button', { name: 'Change customer' })).toBeOnTheScreen();
+  });
+
+  test('offline, does not suggest the customers of the previous search', async () => {
+    const { api, fillField, setOnline } = await renderQuickReceipt({ url: '/receipts/new' });
+    api.respond(
+      listCustomerSuggestionsEndpoint,
+      buildPage([{ ...SAVED_CUSTOMER, receiptCount: 4 }]),
+    );
+    await fillField(SEARCH_LABEL, 'Maria');
+    await screen.findByText('Maria Lopez');
+    await setOnline(false);
+
+    await fillField(SEARCH_LABEL, 'Jonas');
+
+    await waitFor(() => expect(screen.queryByText('Maria Lopez')).toBeNull());
   });
 
   test('a known number replaces the new customer with its owner', async () => {

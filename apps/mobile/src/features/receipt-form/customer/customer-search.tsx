@@ -3,6 +3,7 @@ import { MAX_SEARCH_QUERY_LENGTH } from '@shoe-repair/domain/limits';
 import { isPhoneText } from '@shoe-repair/domain/phone-number';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useController } from 'react-hook-form';
+import { getSearchResults } from '../../../api/get-search-results';
 import { Banner } from '../../../ui/banner';
 import { Field } from '../../../ui/field';
 import { IconButton } from '../../../ui/icon-button';
@@ -59,7 +60,7 @@ export function CustomerSearch({ onChange }: { onChange: (customer: CustomerValu
       </Field>
       {text !== '' && (
         <RowGroup>
-          {suggestionsQuery.data?.map((customer) => (
+          {getSearchResults(suggestionsQuery)?.map((customer) => (
             <CustomerSummaryRow
               key={customer.id}
               customer={customer}

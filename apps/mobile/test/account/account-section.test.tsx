@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getAccountEndpoint, updateAccountEndpoint } from '@shoe-repair/contract/account';
 import { deleteOtherSessionsEndpoint } from '@shoe-repair/contract/auth';
 import { screen, waitFor } from '@testing-library/react-native';
+import { pickPhotos } from '../photos/pick-photos';
 import { buildAccount } from '../support/builders/build-account';
 import { createFakeDependencies } from '../support/create-fake-dependencies';
 import { renderApp } from '../support/render-app';
@@ -64,6 +65,22 @@ test('signing out first warns of a photo that is not uploaded', async () => {
   const dependencies = await createStorageWithPendingPhoto();
   dependencies.photoStore.suspendUploads(PHOTO_URI);
   const { user } = await renderApp({ url: '/business', dependencies });
+
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText(/^1 photo is not uploaded yet/)).toBeOnTheScreen();
+});
+
+test('signing out first warns of a photo in an unsaved receipt from before a restart', async () => {
+  const app = await renderApp({ url: '/receipts/new' });
+  const { keyValueStorage, photoStore } = app.dependencies;
+  await pickPhotos(app, [PHOTO_URI]);
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+  await screen.unmount();
+  const { user } = await renderApp({
+    url: '/business',
+    dependencies: { keyValueStorage, photoStore },
+  });
 
   await user.press(await screen.findByRole('button', { name: 'Sign out' }));
 

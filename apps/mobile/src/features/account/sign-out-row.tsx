@@ -9,12 +9,14 @@ import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
 import { useDeferredConfirmation } from '../../ui/use-deferred-confirmation';
 import { usePendingPhotoCount } from '../photos/use-pending-photo-count';
+import { useStoredQuickReceiptQuery } from '../quick-receipt/stored-quick-receipt';
 
 export function SignOutRow() {
   const { t } = useLingui();
   const { email } = useMembership().user;
   const signOut = useSignOut();
-  const photoCount = usePendingPhotoCount();
+  const unsavedItems = useStoredQuickReceiptQuery().data?.values.items ?? [];
+  const photoCount = usePendingPhotoCount(unsavedItems.flatMap((item) => item.photoIds));
   const hasPendingPhotos = photoCount > 0;
   const { openSheet, sheetProps } = useDeferredConfirmation(() => void signOut());
 

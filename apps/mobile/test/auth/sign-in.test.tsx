@@ -88,7 +88,7 @@ describe('code screen', () => {
 
     await screen.findByRole('tab', { name: 'Home' });
     expect(api.getRequests(createSessionEndpoint)).toEqual([
-      { email: 'sam+shop@example.com', code: '482913' },
+      { email: 'sam+shop@example.com', code: '482913', requestId: expect.any(String) },
     ]);
   });
 

@@ -1,13 +1,9 @@
-import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@shoe-repair/contract/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../ui/empty-state';
-import { ErrorState } from '../ui/error-state';
 import { SectionHeader } from '../ui/section-header';
-import { getErrorMessage } from './error-messages';
 import { QueryFailureBanner } from './query-failure-banner';
+import { QueryFallback } from './query-fallback';
 
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
@@ -19,7 +15,6 @@ interface QueryViewProps<Data> {
 
 /** Renders the state of `query`. Loaded data stays readable offline and after a failed refetch. */
 export function QueryView<Data>({ query, skeleton, sectionTitle, children }: QueryViewProps<Data>) {
-  const { t } = useLingui();
   if (query.data !== undefined && !hasErrorCode(query.error, 'notFound')) {
     return children(query.data);
   }
@@ -31,18 +26,5 @@ export function QueryView<Data>({ query, skeleton, sectionTitle, children }: Que
       </>
     );
   }
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        tone="warning"
-        title={t`No connection`}
-        message={t`This will load as soon as the connection is back.`}
-      />
-    );
-  }
-  if (query.error) {
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
-  }
-  return skeleton;
+  return <QueryFallback query={query} skeleton={skeleton} />;
 }

@@ -1,4 +1,4 @@
-import { QueryView } from '../../api/query-view';
+import { QueryFallback } from '../../api/query-fallback';
 import { useAccountQuery } from '../../session/use-account-query';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
@@ -13,9 +13,7 @@ export function AccountLoadingScreen() {
     <Screen>
       <ScreenHeader />
       <ScreenScrollView>
-        <QueryView query={accountQuery} skeleton={<ListSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={accountQuery} skeleton={<ListSkeleton />} />
         {!accountQuery.isFetching && <SignOutButton />}
       </ScreenScrollView>
     </Screen>

@@ -4,7 +4,7 @@ import { fileErrorDetailsSchema, type CustomerImport } from '@shoe-repair/contra
 import type { UseQueryResult } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { QueryView } from '../../api/query-view';
+import { QueryFallback } from '../../api/query-fallback';
 import { EmptyState } from '../../ui/empty-state';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { ScreenScrollView } from '../../ui/screen-scroll-view';
@@ -41,9 +41,7 @@ export function PreviewFallback({ query, header, onPickFile }: PreviewFallbackPr
           action={{ label: t`Choose another file`, onPress: onPickFile }}
         />
       ) : (
-        <QueryView query={query} skeleton={skeleton}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={query} skeleton={skeleton} />
       )}
     </ScreenScrollView>
   );

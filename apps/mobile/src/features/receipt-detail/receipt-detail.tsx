@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { omitPlaceholderData } from '../../api/omit-placeholder-data';
+import { QueryFallback } from '../../api/query-fallback';
 import { QueryView } from '../../api/query-view';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
@@ -43,9 +44,7 @@ export function ReceiptDetail({ receiptId, onBack }: ReceiptDetailProps) {
       <Screen>
         <ScreenHeader onBack={onBack} />
         <ScreenScrollView>
-          <QueryView query={query} skeleton={<ReceiptDetailSkeleton />}>
-            {() => null}
-          </QueryView>
+          <QueryFallback query={query} skeleton={<ReceiptDetailSkeleton />} />
         </ScreenScrollView>
       </Screen>
     );

@@ -3,7 +3,7 @@ import type { ReceiptSummary } from '@shoe-repair/contract/receipt';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { omitPlaceholderData } from '../../api/omit-placeholder-data';
-import { QueryView } from '../../api/query-view';
+import { QueryFallback } from '../../api/query-fallback';
 import { useDependencies } from '../../app-dependencies';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
@@ -27,9 +27,7 @@ export function ReworkScreen() {
     <Screen>
       <ScreenHeader title={t`Take in again`} onClose={() => router.back()} />
       <ScreenScrollView>
-        <QueryView query={query} skeleton={<ListSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={query} skeleton={<ListSkeleton />} />
       </ScreenScrollView>
     </Screen>
   );

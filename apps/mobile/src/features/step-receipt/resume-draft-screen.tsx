@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@shoe-repair/contract/api-error';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
-import { QueryView } from '../../api/query-view';
+import { QueryFallback } from '../../api/query-fallback';
 import { useIsPremium } from '../../session/membership-context';
 import { ListSkeleton } from '../../ui/list-skeleton';
 import { Screen } from '../../ui/screen';
@@ -30,9 +30,7 @@ export function ResumeDraftScreen() {
     <Screen>
       <ScreenHeader title={t`Step receipt`} onClose={() => router.back()} />
       <ScreenScrollView>
-        <QueryView query={query} skeleton={<ListSkeleton leading="none" />}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={query} skeleton={<ListSkeleton leading="none" />} />
       </ScreenScrollView>
     </Screen>
   );

@@ -8,10 +8,11 @@ import {
 } from '../../apps/server/test/support/receipts.ts';
 import { createOwner } from '../../apps/server/test/support/users.ts';
 import { createSampleReceipt } from '../support/create-sample-receipt.ts';
+import { getProjectLanguage } from '../support/get-project-language.ts';
 import type { Scenario, ScenarioContext } from '../support/scenario.ts';
 
 async function openSamplePreview({ server, openApp }: ScenarioContext, receiptOverrides = {}) {
-  const owner = await createOwner(server);
+  const owner = await createOwner(server, { language: getProjectLanguage() });
   const receipt = await createSampleReceipt(owner, receiptOverrides);
   await openApp(owner, `/share?receiptIds=${receipt.id}`);
 }

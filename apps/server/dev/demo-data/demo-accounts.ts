@@ -1,9 +1,11 @@
+import type { Language } from '@shoe-repair/domain/language';
 import type { Permission } from '@shoe-repair/domain/permissions';
 
 export interface DemoBusiness {
   name: string;
   phone: string;
   address: string;
+  language: Language;
   isPremium: boolean;
   /** How many past days have receipts. */
   historyDayCount: number;
@@ -15,6 +17,7 @@ export const PREMIUM_DEMO_BUSINESS: DemoBusiness = {
   name: 'Corner Cobbler',
   phone: '+35315550123',
   address: '14 Market Lane, Dublin 8',
+  language: 'en',
   isPremium: true,
   historyDayCount: 100,
   owner: { email: 'premium@example.com', name: 'Lena' },
@@ -25,6 +28,7 @@ const FREE_DEMO_BUSINESS: DemoBusiness = {
   name: 'Fresh Steps',
   phone: '+353915550188',
   address: '3 Quay Street, Galway',
+  language: 'en',
   isPremium: false,
   historyDayCount: 3,
   owner: { email: 'free@example.com', name: 'Omar' },

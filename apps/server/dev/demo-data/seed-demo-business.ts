@@ -35,7 +35,7 @@ export async function seedDemoBusiness(
       currency: 'EUR',
       countryCode: 'IE',
       timeZone: 'Europe/Dublin',
-      language: 'en',
+      language: demo.language,
     },
   );
   await database

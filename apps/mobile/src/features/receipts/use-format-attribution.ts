@@ -4,17 +4,14 @@ import { isSameYear } from '@shoe-repair/domain/date-range';
 import { useFormat } from '../../i18n/use-format';
 import { useToday } from '../../i18n/use-today';
 import { useMembership } from '../../session/membership-context';
-import { useIsRtl } from '../../ui/use-interface-language';
-
-/** Around a Latin name, it keeps the line right-to-left and the day number with its month. */
-const RIGHT_TO_LEFT_MARK = '\u200F';
+import { useDirectionMark } from '../../ui/use-direction-mark';
 
 /** Returns a formatter for "member · time" that omits today's date and the current year. */
 export function useFormatAttribution() {
   const { t } = useLingui();
   const format = useFormat();
   const today = useToday();
-  const directionMark = useIsRtl() ? RIGHT_TO_LEFT_MARK : '';
+  const directionMark = useDirectionMark();
   const { timeZone } = useMembership().business;
 
   function formatTimestamp(timestamp: string): string {
@@ -27,6 +24,7 @@ export function useFormatAttribution() {
 
   return (memberName: string | null, timestamp: string) => {
     const name = memberName ?? t`Former employee`;
+    // The mark after a Latin name keeps the day number with its month.
     return `${directionMark}${name}${directionMark} · ${formatTimestamp(timestamp)}`;
   };
 }

@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { showSuccessToast } from '../../ui/toast';
 import { SPACING } from '../../ui/tokens';
+import { useInterfaceLanguage } from '../../ui/use-interface-language';
 
 interface MessageCardProps {
   text: string;
@@ -26,6 +27,7 @@ export function MessageCard({ text, onChangeText }: MessageCardProps) {
   const [isEditing, setIsEditing] = useState(false);
   // The message is in the business language, which may differ from the interface language.
   const direction = getTextDirection(useMembership().business.language);
+  const align = direction === getTextDirection(useInterfaceLanguage()) ? 'start' : 'end';
 
   async function copyMessage() {
     await copyToClipboard(text);
@@ -66,7 +68,7 @@ export function MessageCard({ text, onChangeText }: MessageCardProps) {
         />
       ) : (
         <Pressable accessibilityHint={t`Edit message`} onPress={() => setIsEditing(true)}>
-          <Text variant="small" style={{ writingDirection: direction }}>
+          <Text variant="small" align={align} style={{ writingDirection: direction }}>
             {text}
           </Text>
         </Pressable>

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../i18n/use-format';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
+import { useDirectionMark } from '../../ui/use-direction-mark';
 import { PhotoThumbnail } from '../photos/photo-thumbnail';
 import { formatItemTitle } from '../receipt-form/format-item-title';
 import { parseItemPrices } from '../receipt-form/parse-item-prices';
@@ -19,6 +20,7 @@ interface ItemSummaryListProps {
 
 export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSummaryListProps) {
   const format = useFormat();
+  const directionMark = useDirectionMark();
   const { control } = useReceiptFormContext();
   const [draftId, items] = useWatch({ control, name: ['id', 'items'] });
   const entries = [...items.entries()].filter(
@@ -29,6 +31,7 @@ export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSu
       {entries.map(([itemIndex, item]) => {
         const [photoId] = item.photoIds;
         const description = item.description.trim();
+        const numberedDescription = `${directionMark}${itemIndex + 1} · ${description}`;
         return (
           <ListRow
             key={item.id}
@@ -40,7 +43,7 @@ export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSu
                 size={40}
               />
             }
-            title={description ? `${itemIndex + 1} · ${description}` : formatItemTitle(itemIndex)}
+            title={description ? numberedDescription : formatItemTitle(itemIndex)}
             subtitle={item.services.map((service) => service.name).join(', ')}
             value={format.formatAmount(calculateItemPrice(parseItemPrices(item, format)))}
             onPress={() => onSelect({ step: 'services', itemIndex })}

@@ -1,5 +1,5 @@
 import { handOverReceiptEndpoint, listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildPage } from '../support/builders/build-page';
 import { buildReceipt } from '../support/builders/build-receipt';
 import { renderReceiptList } from '../support/render-receipt-list';
@@ -95,4 +95,20 @@ test('reports and shows a payment that another device took first', async () => {
 
   expect(await screen.findByText('$20.00 owed')).toBeOnTheScreen();
   expect(screen.getByText(/just changed on another device/)).toBeOnTheScreen();
+});
+
+test("a slow response leaves another receipt's sheet open", async () => {
+  const firstReceipt = buildReceipt({ number: 1, status: 'ready', total: 7_000 });
+  const secondReceipt = buildReceipt({ number: 2, status: 'ready', total: 2_500 });
+  const { api, user } = await renderReceiptList([firstReceipt, secondReceipt]);
+  const resolveHandover = api.defer(handOverReceiptEndpoint);
+  await user.press(screen.getByRole('button', { name: 'Hand over: receipt 1' }));
+  await user.press(await screen.findByRole('button', { name: 'Take $70.00 and hand over' }));
+  await user.press(screen.getByLabelText('Close', { includeHiddenElements: true }));
+  await user.press(await screen.findByRole('button', { name: 'Hand over: receipt 2' }));
+
+  resolveHandover({ ...firstReceipt, status: 'handedOver', balance: 0 });
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(screen.getByRole('button', { name: 'Take $25.00 and hand over' })).toBeEnabled();
 });

@@ -189,3 +189,14 @@ describe('customer correction', () => {
     });
   });
 });
+
+test("a link to correct the customer of a colleague's receipt explains the missing permission", async () => {
+  const api = createFakeApi();
+  const receipt = buildReceipt({ createdBy: randomUUID() });
+  api.respond(getReceiptEndpoint, receipt);
+  const account = buildAccount({ member: { role: 'employee', permissions: [] } });
+
+  await renderApp({ url: `/receipts/${receipt.id}/customer`, api, account });
+
+  expect(await screen.findByText('You cannot add or edit customers')).toBeOnTheScreen();
+});

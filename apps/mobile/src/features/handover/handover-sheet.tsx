@@ -14,7 +14,12 @@ interface HandoverSheetProps {
 
 export function HandoverSheet({ receipt, itemId, onClose }: HandoverSheetProps) {
   const { t } = useLingui();
-  const handOver = useHandOverReceipt(onClose);
+  const handOver = useHandOverReceipt((changedReceiptId) => {
+    // A slow response can arrive after the sheet was reopened for another receipt.
+    if (changedReceiptId === receipt?.id) {
+      onClose();
+    }
+  });
   return (
     <Sheet visible={receipt !== null} title={t`Hand over`} titleHidden onClose={onClose}>
       {receipt && (

@@ -19,7 +19,7 @@ interface HandoverVariables extends Handover {
   itemIds: string[] | undefined;
 }
 
-export function useHandOverReceipt(onReceiptChanged: () => void) {
+export function useHandOverReceipt(onReceiptChanged: (receiptId: string) => void) {
   const { callEndpoint } = useApi();
   const format = useFormat();
   return useReceiptMutation<HandoverVariables>({

@@ -22,7 +22,7 @@ interface ReceiptMutationOptions<Variables> {
   sendRequest: (variables: Variables, requestId: string) => Promise<Receipt>;
   onSaved: (variables: Variables, savedReceipt: Receipt) => void;
   /** Called once `variables.receipt` is outdated: after a save, and after a conflict. */
-  onReceiptChanged?: () => void;
+  onReceiptChanged?: (receiptId: string) => void;
   /** Replaces the toast for an error that is not a conflict. */
   onError?: (error: Error) => void;
 }
@@ -47,9 +47,9 @@ export function useReceiptMutation<Variables extends { receipt: ReceiptSummary }
     return requestId;
   }
 
-  function reportConflict(message: string) {
+  function reportConflict(receiptId: string, message: string) {
     showErrorToast(message);
-    onReceiptChanged?.();
+    onReceiptChanged?.(receiptId);
   }
 
   return useMutation({
@@ -57,7 +57,7 @@ export function useReceiptMutation<Variables extends { receipt: ReceiptSummary }
     onSuccess: (savedReceipt, variables) => {
       storeReceipt(queryClient, savedReceipt);
       haptics.playConfirmation();
-      onReceiptChanged?.();
+      onReceiptChanged?.(savedReceipt.id);
       onSaved(variables, savedReceipt);
     },
     onError: (error, { receipt }) => {
@@ -65,10 +65,11 @@ export function useReceiptMutation<Variables extends { receipt: ReceiptSummary }
       void refreshReceipt(queryClient, receipt.id);
       if (hasErrorCode(error, ...STALE_RECEIPT_ERROR_CODES)) {
         reportConflict(
+          receipt.id,
           t`Not saved: this receipt was just changed on another device. Check it again.`,
         );
       } else if (hasErrorCode(error, 'idConflict')) {
-        reportConflict(t`Your earlier attempt was saved after all. Check the receipt.`);
+        reportConflict(receipt.id, t`Your earlier attempt was saved after all. Check the receipt.`);
       } else {
         onError(error);
       }

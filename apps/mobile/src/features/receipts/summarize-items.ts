@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import type { Item } from '@shoe-repair/contract/receipt';
+import { formatList } from '../../i18n/format-list';
 
 /** Returns one line: the description and services of a single item, or else the item count. */
 export function summarizeItems(items: readonly Item[]): string {
@@ -8,7 +9,7 @@ export function summarizeItems(items: readonly Item[]): string {
     return plural(itemCount, { one: '# item', other: '# items' });
   }
   return items
-    .flatMap((item) => [item.description, item.services.map(({ name }) => name).join(', ')])
+    .flatMap((item) => [item.description, formatList(item.services.map(({ name }) => name))])
     .filter(Boolean)
     .join(' · ');
 }

@@ -2,6 +2,7 @@ import type { Photo } from '@shoe-repair/contract/receipt';
 import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
 import { calculateItemPrice } from '@shoe-repair/domain/receipt-totals';
 import { useWatch } from 'react-hook-form';
+import { formatList } from '../../i18n/format-list';
 import { useFormat } from '../../i18n/use-format';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
@@ -44,7 +45,7 @@ export function ItemSummaryList({ onlyItemIndex, savedPhotos, onSelect }: ItemSu
               />
             }
             title={description ? numberedDescription : formatItemTitle(itemIndex)}
-            subtitle={item.services.map((service) => service.name).join(', ')}
+            subtitle={formatList(item.services.map((service) => service.name))}
             value={format.formatAmount(calculateItemPrice(parseItemPrices(item, format)))}
             onPress={() => onSelect({ step: 'services', itemIndex })}
           />

@@ -1,5 +1,7 @@
+import { getAccountEndpoint } from '@shoe-repair/contract/account';
 import { updateBusinessEndpoint } from '@shoe-repair/contract/businesses';
 import { expect, test } from 'vitest';
+import { createDraft } from '../support/drafts.ts';
 import { createReceipt } from '../support/receipts.ts';
 import { listServices, updateService } from '../support/services.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
@@ -77,6 +79,24 @@ test('the first receipt locks the currency', async () => {
   const request = updateBusiness(owner, { currency: 'USD' });
 
   await expect(request).rejects.toMatchObject({ code: 'currencyLocked' });
+});
+
+test('a draft sets isCurrencyLocked', async () => {
+  const owner = await createOwner(server, { plan: 'premium' });
+  await createDraft(owner);
+
+  const { membership } = await owner.callEndpoint(getAccountEndpoint, {});
+
+  expect(membership.business.isCurrencyLocked).toBe(true);
+});
+
+test("another business's draft does not set isCurrencyLocked", async () => {
+  await createDraft(await createOwner(server, { plan: 'premium' }));
+  const owner = await createOwner(server);
+
+  const { membership } = await owner.callEndpoint(getAccountEndpoint, {});
+
+  expect(membership.business.isCurrencyLocked).toBe(false);
 });
 
 test('accepts the unchanged currency after it has locked', async () => {

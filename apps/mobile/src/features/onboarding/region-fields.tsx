@@ -47,7 +47,7 @@ export function RegionFields({
         control={form.control}
         name="currency"
         label={t`Currency`}
-        hint={t`The currency cannot be changed after the first receipt.`}
+        hint={t`The currency cannot be changed once there is a receipt or a draft.`}
         options={getCurrencyOptions(regions)}
         disabled={isCurrencyLocked}
       />

@@ -1,5 +1,12 @@
 import type { Business } from '@shoe-repair/contract/businesses';
 import { getPlan } from '@shoe-repair/domain/plan';
+import { sql } from 'kysely';
+
+/** A draft has no number, so `receipt_counter` does not count it. */
+const isCurrencyLocked = sql<boolean>`(
+  businesses.receipt_counter > 0
+  or exists (select from receipts where business_id = businesses.id and status = 'draft')
+)`;
 
 export const BUSINESS_COLUMNS = [
   'businesses.id',
@@ -12,19 +19,10 @@ export const BUSINESS_COLUMNS = [
   'businesses.address',
   'businesses.receiptFooter',
   'businesses.turnaroundDays',
-  'businesses.receiptCounter',
   'businesses.premiumUntil',
+  isCurrencyLocked.as('isCurrencyLocked'),
 ] as const;
 
-type BusinessRow = Omit<Business, 'plan' | 'isCurrencyLocked'> & { receiptCounter: number };
-
-export function convertToBusiness(
-  { receiptCounter, ...row }: BusinessRow,
-  currentTime: Date,
-): Business {
-  return {
-    ...row,
-    isCurrencyLocked: receiptCounter > 0,
-    plan: getPlan(row.premiumUntil, currentTime),
-  };
+export function convertToBusiness(row: Omit<Business, 'plan'>, currentTime: Date): Business {
+  return { ...row, plan: getPlan(row.premiumUntil, currentTime) };
 }

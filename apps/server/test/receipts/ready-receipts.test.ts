@@ -3,7 +3,7 @@ import {
   listReceiptsEndpoint,
 } from '@shoe-repair/contract/receipts';
 import { expect, test } from 'vitest';
-import { createReadyReceipt } from '../support/pickup.ts';
+import { changeItemStatus, createReadyReceipt, createThreeItemReceipt } from '../support/pickup.ts';
 import { createReceipt, listReceiptNumbers } from '../support/receipts.ts';
 import { setUpTestServer } from '../support/set-up-test-server.ts';
 import { createOwner } from '../support/users.ts';
@@ -55,4 +55,14 @@ test("a receipt's other ready receipts exclude itself, open receipts and other c
   const { data } = await owner.callEndpoint(listOtherReadyReceiptsEndpoint, { receiptId });
 
   expect(data).toMatchObject([{ number: 2 }]);
+});
+
+test("a receipt's other ready receipts include a partly ready one", async () => {
+  const owner = await createOwner(server, { plan: 'premium' });
+  const { id: receiptId } = await createReadyReceipt(owner);
+  await changeItemStatus(owner, await createThreeItemReceipt(owner), [1], 'ready');
+
+  const { data } = await owner.callEndpoint(listOtherReadyReceiptsEndpoint, { receiptId });
+
+  expect(data).toMatchObject([{ number: 2, status: 'open' }]);
 });

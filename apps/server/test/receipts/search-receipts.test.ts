@@ -30,6 +30,8 @@ await createNumberedReceipt(4, '100% Leather');
 await createNumberedReceipt(5, 'shoe_fan');
 await createNumberedReceipt(6, 'A\\B');
 await createNumberedReceipt(7, 'Niamh O’Brien');
+await createNumberedReceipt(8, 'Room 204');
+await createNumberedReceipt(9, 'Deniz Kaya', '+905055550204');
 await createNumberedReceipt(42, 'Tom Becker');
 await createNumberedReceipt(777, 'Mina Park');
 await createNumberedReceipt(778, 'Ece Öztürk', '+905445550777');
@@ -59,6 +61,7 @@ test.each([
   ['#42', [42]],
   ['４２', [42]],
   ['777', [777, 778]],
+  ['204', [9, 8]],
   ['nobody', []],
   ['99999999999999999999', []],
 ])('the search %j finds receipts %j', async (query, expectedNumbers) => {

@@ -1,7 +1,7 @@
 import type { SearchQuery } from '@shoe-repair/domain/search-query';
 import { sql, type Expression, type NotNull, type SqlBool } from 'kysely';
 import type { DatabaseTransaction } from '../../database/database.ts';
-import { matchCustomer } from '../customers/match-customer.ts';
+import { matchCustomer, matchSelectedCustomer } from '../customers/match-customer.ts';
 
 /** A search is broad if at least one of this many recent receipts matches. */
 const SCANNED_RECEIPTS_PER_RESULT = 20;
@@ -34,7 +34,7 @@ export async function searchReceiptNumbers(
     .selectFrom(receipts.limit(limit * SCANNED_RECEIPTS_PER_RESULT).as('newestReceipts'))
     .select('number')
     .where(
-      sql<boolean>`(select ${matchCustomer(searchQuery)} from customers where id = customer_id)`,
+      sql<boolean>`(select ${matchSelectedCustomer(searchQuery)} from customers where id = customer_id)`,
     )
     .orderBy('number', 'desc')
     .limit(limit)

@@ -27,6 +27,26 @@ test('sets a session cookie that scripts, other sites and plain HTTP cannot use'
   );
 });
 
+test.each([
+  ['2027-01-09T10:59:59Z', 200],
+  ['2027-01-09T11:00:00Z', 401],
+])('at %s, the token of a sign-in at 10:00 gets status %i', async (time, expectedStatus) => {
+  server.clock.setTime('2027-01-09T10:00:00Z');
+  const email = generateEmail();
+  await submitEmail(email);
+  const { headers } = await requestPage(server, 'POST', '/account/sign-in', {
+    form: { email, code: server.mailer.getLatestCode(email) },
+  });
+  const [, token] = /^session=([^;]+)/.exec(headers.get('Set-Cookie'));
+  server.clock.setTime(time);
+
+  const response = await fetch(server.url + getAccountEndpoint.path, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+
+  expect(response.status).toBe(expectedStatus);
+});
+
 test('signing out revokes the session', async () => {
   const user = await signIn(server);
 

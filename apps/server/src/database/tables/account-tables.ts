@@ -25,6 +25,8 @@ export interface AccountTables {
     tokenHash: string;
     userId: string;
     lastUsedAt: Timestamp;
+    /** `null` if only the idle timeout ends the session. */
+    expiresAt: Timestamp | null;
   };
   rateLimits: {
     key: string;

@@ -11,7 +11,7 @@ import { createPublicPageRoute, createUserPageRoute } from './account-page-route
 import { redirectToAccountPage, sendAccountPage } from './send-account-page.ts';
 import { sendDeletionCodePage, sendSignInCodePage } from './send-code-page.ts';
 import { sendSignInPage } from './send-sign-in-page.ts';
-import { clearSessionCookie, setSessionCookie } from './session-cookie.ts';
+import { clearSessionCookie, getCookieExpiryTime, setSessionCookie } from './session-cookie.ts';
 
 export const accountPageRoutes = [
   createUserPageRoute('GET', '/account', sendAccountPage),
@@ -28,7 +28,8 @@ export const accountPageRoutes = [
 
   createPublicPageRoute('POST', '/account/sign-in', async (context) => {
     try {
-      const session = await createSession(context, parseInput(createSessionEndpoint, context.form));
+      const input = parseInput(createSessionEndpoint, context.form);
+      const session = await createSession(context, input, getCookieExpiryTime(context.currentTime));
       setSessionCookie(context, session.token);
     } catch (error) {
       return sendSignInCodePage(context, error);

@@ -6,6 +6,10 @@ const COOKIE_PATH = '/account';
 /** Short, because the page may be opened on a shared computer. */
 const COOKIE_LIFETIME_SECONDS = 3_600;
 
+export function getCookieExpiryTime(currentTime: Date): Date {
+  return new Date(currentTime.getTime() + COOKIE_LIFETIME_SECONDS * 1_000);
+}
+
 export function getSessionCookie(request: PageRequest): string | undefined {
   return request.cookies[COOKIE_NAME];
 }

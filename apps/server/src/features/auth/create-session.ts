@@ -9,6 +9,7 @@ import { deriveSessionToken, hashSessionToken } from './session-token.ts';
 export async function createSession(
   context: PublicContext,
   { email, code, requestId = randomUUID() }: ParsedInput<typeof createSessionEndpoint>,
+  expiresAt: Date | null = null,
 ): Promise<{ token: string }> {
   const { database, currentTime } = context;
   const language = await consumeEmailCode(context, { email, purpose: 'signIn' }, code, requestId);
@@ -23,7 +24,12 @@ export async function createSession(
   const token = deriveSessionToken(context.authSecret, { email, code, requestId });
   await database
     .insertInto('sessions')
-    .values({ tokenHash: hashSessionToken(token), userId: user.id, lastUsedAt: currentTime })
+    .values({
+      tokenHash: hashSessionToken(token),
+      userId: user.id,
+      lastUsedAt: currentTime,
+      expiresAt,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return { token };

@@ -1,6 +1,7 @@
 import type { ServerContext, Session } from '../../http/context.ts';
 import { convertToAccount, selectAccounts } from '../account/get-account.ts';
-import { getSessionExpiryThreshold, hashSessionToken } from './session-token.ts';
+import { matchValidSession } from './match-valid-session.ts';
+import { hashSessionToken } from './session-token.ts';
 
 /** Limits writes to `sessions.last_used_at` to one an hour per session. */
 const RENEWAL_INTERVAL_MILLISECONDS = 3_600_000;
@@ -19,7 +20,7 @@ export async function findSession(
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .select('sessions.lastUsedAt')
     .where('sessions.tokenHash', '=', tokenHash)
-    .where('sessions.lastUsedAt', '>', getSessionExpiryThreshold(currentTime))
+    .where(matchValidSession(currentTime))
     .executeTakeFirst();
   if (!row) {
     return null;

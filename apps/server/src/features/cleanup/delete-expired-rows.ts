@@ -1,4 +1,4 @@
-import { getSessionExpiryThreshold } from '../auth/session-token.ts';
+import { matchValidSession } from '../auth/match-valid-session.ts';
 import type { CleanupContext } from './cleanup-step.ts';
 
 export async function deleteExpiredRows({ database, currentTime }: CleanupContext): Promise<void> {
@@ -8,6 +8,6 @@ export async function deleteExpiredRows({ database, currentTime }: CleanupContex
   await database.deleteFrom('rateLimits').where('expire', '<=', currentTime.getTime()).execute();
   await database
     .deleteFrom('sessions')
-    .where('lastUsedAt', '<=', getSessionExpiryThreshold(currentTime))
+    .where((builder) => builder.not(matchValidSession(currentTime)))
     .execute();
 }

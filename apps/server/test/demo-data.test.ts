@@ -1,7 +1,7 @@
 import { getPhotoEndpoint } from '@shoe-repair/contract/photos';
 import { listReceiptsEndpoint } from '@shoe-repair/contract/receipts';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { PREMIUM_DEMO_BUSINESS } from '../dev/demo-data/demo-accounts.ts';
 import { seedDemoBusiness } from '../dev/demo-data/seed-demo-business.ts';
 import { listReceiptNumbers } from './support/receipts.ts';
@@ -10,14 +10,12 @@ import { signIn } from './support/users.ts';
 
 const server = await setUpTestServer();
 server.clock.setTime('2027-01-09T10:00:00Z');
-await seedDemoBusiness(
-  {
-    database: server.database,
-    photoStorage: server.dependencies.photoStorage,
-    currentTime: server.clock.getCurrentTime(),
-  },
-  PREMIUM_DEMO_BUSINESS,
-);
+const seedOptions = {
+  database: server.database,
+  photoStorage: server.dependencies.photoStorage,
+  currentTime: server.clock.getCurrentTime(),
+};
+await seedDemoBusiness(seedOptions, PREMIUM_DEMO_BUSINESS);
 const owner = await signIn(server, 'premium@example.com');
 
 test.each(['dueToday', 'overdueOpen', 'overdueReady', 'handedOver', 'cancelled'])(
@@ -50,4 +48,28 @@ test('the Premium demo has readable photos', async () => {
   });
 
   expect(await sharp(content).metadata()).toMatchObject({ format: 'jpeg' });
+});
+
+test('seeding a complete demo again adds no receipts', async () => {
+  const expectedNumbers = await listReceiptNumbers(owner, {});
+
+  await seedDemoBusiness(seedOptions, PREMIUM_DEMO_BUSINESS);
+
+  expect(await listReceiptNumbers(owner, {})).toEqual(expectedNumbers);
+});
+
+test('seeding again completes an interrupted demo', async () => {
+  const demo = {
+    ...PREMIUM_DEMO_BUSINESS,
+    historyDayCount: 1,
+    owner: { email: 'second-owner@example.com', name: 'Lena' },
+    employees: [{ email: 'second-employee@example.com', name: 'Sam', permissions: [] }],
+  };
+  vi.spyOn(seedOptions.photoStorage, 'writeFile').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(seedDemoBusiness(seedOptions, demo)).rejects.toThrow('interrupted');
+
+  await seedDemoBusiness(seedOptions, demo);
+
+  const employee = await signIn(server, 'second-employee@example.com');
+  expect(await listReceiptNumbers(employee, {})).toContain(841);
 });

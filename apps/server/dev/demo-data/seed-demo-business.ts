@@ -18,15 +18,15 @@ interface SeedOptions {
   currentTime: Date;
 }
 
-/** Does nothing if the owner's email already has an account. */
+/**
+ * Does nothing if the business has receipts. They are committed last, in one transaction, and the
+ * earlier steps are idempotent, so the next call completes an interrupted one.
+ */
 export async function seedDemoBusiness(
   { database, photoStorage, currentTime }: SeedOptions,
   demo: DemoBusiness,
 ): Promise<void> {
-  const user = await insertUser(database, demo.owner.email);
-  if (!user) {
-    return;
-  }
+  const user = await upsertUser(database, demo.owner.email);
   const business = await createBusiness(
     { database, user, currentTime },
     {
@@ -38,6 +38,9 @@ export async function seedDemoBusiness(
       language: demo.language,
     },
   );
+  if (await hasReceipts(database, business.id)) {
+    return;
+  }
   await database
     .updateTable('businesses')
     .set({
@@ -50,7 +53,7 @@ export async function seedDemoBusiness(
     .where('id', '=', business.id)
     .execute();
   for (const { email, ...employee } of demo.employees) {
-    const userId = (await insertUser(database, email))?.id;
+    const { id: userId } = await upsertUser(database, email);
     await database
       .insertInto('members')
       .values({
@@ -61,6 +64,7 @@ export async function seedDemoBusiness(
         role: 'employee',
         createdAt: currentTime,
       })
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
 
@@ -89,11 +93,21 @@ export async function seedDemoBusiness(
   });
 }
 
-function insertUser(database: Database, email: string): Promise<User | undefined> {
+async function hasReceipts(database: Database, businessId: string): Promise<boolean> {
+  const receipt = await database
+    .selectFrom('receipts')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .limit(1)
+    .executeTakeFirst();
+  return receipt !== undefined;
+}
+
+function upsertUser(database: Database, email: string): Promise<User> {
   return database
     .insertInto('users')
     .values({ id: randomUUID(), email, language: 'en', createdAt: new Date() })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning(['id', 'email', 'language'])
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }

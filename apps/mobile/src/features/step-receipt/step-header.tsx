@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { DraftPosition } from '@shoe-repair/domain/draft-steps';
 import { useRouter } from 'expo-router';
-import FileX from 'lucide-react-native/icons/file-x';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { IconButton } from '../../ui/icon-button';
@@ -63,7 +63,7 @@ export function StepHeader({ position, sync, allowRemoval }: StepHeaderProps) {
         actions={
           sync.hasSavedDraft && (
             <IconButton
-              icon={FileX}
+              icon={Trash2}
               label={t`Discard draft`}
               onPress={() => setIsDiscarding(true)}
             />

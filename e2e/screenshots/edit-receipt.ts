@@ -1,4 +1,5 @@
 import { getReceiptEndpoint } from '@shoe-repair/contract/receipts';
+import { createThreeItemReceipt, handOverItems } from '../../apps/server/test/support/pickup.ts';
 import {
   buildItemInput,
   cancelReceipt,
@@ -44,6 +45,15 @@ export const scenarios: Scenario[] = [
       const { id } = await createReceipt(owner, { items });
       await openApp(owner, `/receipts/${id}/edit`);
       await page.getByRole('checkbox', { name: 'Dyeing' }).nth(1).waitFor();
+    },
+  },
+  {
+    name: 'edit-receipt-partly-handed-over',
+    async run({ page, server, openApp }) {
+      const owner = await createOwnerWithPrices(server, { plan: 'premium' });
+      const { id } = await handOverItems(owner, await createThreeItemReceipt(owner), [0]);
+      await openApp(owner, `/receipts/${id}/edit`);
+      await page.getByText('This item was handed over').waitFor();
     },
   },
   {

@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendar-date.ts';
 import type { ItemStatus } from './item-status.ts';
+import type { ReceiptStatus } from './receipt-status.ts';
 import { calculateItemPrice, type PricedItem } from './receipt-totals.ts';
 
 export function isPickupDateValid(dates: {
@@ -26,4 +27,14 @@ export function canChangeItemPrices(
     const storedItem = storedItems.find(({ id }) => id === item.id);
     return storedItem?.status !== 'handedOver' || calculateItemPrice(item) <= storedItem.price;
   });
+}
+
+/** Returns the items handed over ahead of the rest. Their description and services are final. */
+export function getFinalItems<Item extends { status: ItemStatus }>(receipt: {
+  status: ReceiptStatus;
+  items: readonly Item[];
+}): Item[] {
+  return receipt.status === 'handedOver'
+    ? []
+    : receipt.items.filter((item) => item.status === 'handedOver');
 }

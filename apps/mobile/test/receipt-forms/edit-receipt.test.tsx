@@ -100,6 +100,32 @@ test('an item that was handed over alone cannot be removed', async () => {
   expect(screen.queryByRole('button', { name: 'Remove item 1' })).toBeNull();
 });
 
+test('an item that was handed over alone has no description or service fields', async () => {
+  const items = [buildItem({ description: 'Boots', status: 'handedOver' }), buildItem()];
+
+  await renderEditForm(buildReceipt({ items }));
+
+  expect(await screen.findAllByRole('checkbox', { name: /Dyeing/ })).toHaveLength(1);
+  expect(screen.getAllByLabelText('Description')).toHaveLength(1);
+  expect(screen.getByText('Boots')).toBeOnTheScreen();
+});
+
+test('an item that another device handed over gets its stored description back', async () => {
+  const [boots, belt] = [buildItem({ description: 'Boots' }), buildItem({ description: 'Belt' })];
+  const receipt = buildReceipt({ items: [boots, belt] });
+  const { api, user, pressButton } = await renderEditForm(receipt);
+  await user.paste((await screen.findAllByLabelText('Description'))[0], 'Red boots');
+  const items = [{ ...boots, status: 'handedOver' }, belt];
+  api.respond(getReceiptEndpoint, { ...receipt, version: 2, items });
+  api.reject(editReceiptEndpoint, 'versionConflict');
+  await pressButton('Save changes');
+  await screen.findByText(/^This item was handed over/);
+
+  await pressButton('Save changes');
+
+  expect(api.getRequests(editReceiptEndpoint)[1].items[0].description).toBe('Boots');
+});
+
 test('refuses a higher price after handover', async () => {
   const { fillField } = await renderEditForm(buildReceipt({ total: 10_000, status: 'handedOver' }));
 

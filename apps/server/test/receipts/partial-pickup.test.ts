@@ -170,6 +170,27 @@ describe('an item that was handed over alone', () => {
     await expect(request).rejects.toMatchObject({ code: 'invalidStatus' });
   });
 
+  test('rejects another description', async () => {
+    const { owner, receipt, items } = await handOverFirstItem();
+
+    const request = editReceipt(owner, receipt, {
+      items: items.with(0, { ...items[0], description: 'Red sandals' }),
+    });
+
+    await expect(request).rejects.toMatchObject({ code: 'invalidStatus' });
+  });
+
+  test('rejects other services', async () => {
+    const { owner, receipt, items } = await handOverFirstItem();
+    const services = [{ serviceId: owner.services[5].id, price: 100 }];
+
+    const request = editReceipt(owner, receipt, {
+      items: items.with(0, { ...items[0], services }),
+    });
+
+    await expect(request).rejects.toMatchObject({ code: 'invalidStatus' });
+  });
+
   test('rejects a higher price, even if the total falls', async () => {
     const { owner, receipt, items } = await handOverFirstItem();
 

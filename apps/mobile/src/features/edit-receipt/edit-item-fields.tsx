@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Photo } from '@shoe-repair/contract/receipt';
+import type { Item, Photo } from '@shoe-repair/contract/receipt';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -10,11 +10,14 @@ import { ItemPhotosField } from '../receipt-form/item-photos-field';
 import { ItemPriceField } from '../receipt-form/item-price-field';
 import { RemoveItemButton } from '../receipt-form/remove-item-button';
 import { ServiceChipsField } from '../receipt-form/services/service-chips-field';
+import { FinalItemCard } from './final-item-card';
 
 interface EditItemFieldsProps {
   itemIndex: number;
   hasHeading: boolean;
   savedPhotos: Photo[];
+  /** The stored item, if its description and services are final. */
+  finalItem: Item | undefined;
   /** `undefined` if the item cannot be removed. */
   onRemove: ((itemIndex: number) => void) | undefined;
 }
@@ -23,6 +26,7 @@ export function EditItemFields({
   itemIndex,
   hasHeading,
   savedPhotos,
+  finalItem,
   onRemove,
 }: EditItemFieldsProps) {
   const { t } = useLingui();
@@ -36,8 +40,14 @@ export function EditItemFields({
           {onRemove && <RemoveItemButton itemIndex={itemIndex} onRemove={onRemove} />}
         </View>
       )}
-      <ItemDescriptionField itemIndex={itemIndex} />
-      <ServiceChipsField itemIndex={itemIndex} />
+      {finalItem ? (
+        <FinalItemCard item={finalItem} />
+      ) : (
+        <>
+          <ItemDescriptionField itemIndex={itemIndex} />
+          <ServiceChipsField itemIndex={itemIndex} />
+        </>
+      )}
       <ItemPhotosField itemIndex={itemIndex} savedPhotos={savedPhotos} />
       <Card>
         <ItemPriceField itemIndex={itemIndex} label={t`Price`} />

@@ -1,4 +1,5 @@
-import type { Receipt } from '@shoe-repair/contract/receipt';
+import type { Item, Receipt } from '@shoe-repair/contract/receipt';
+import { getFinalItems } from '@shoe-repair/domain/receipt-rules';
 import { isActiveStatus } from '@shoe-repair/domain/receipt-status';
 import { useState } from 'react';
 import { FormProvider, useFieldArray } from 'react-hook-form';
@@ -28,13 +29,24 @@ export function EditReceiptForm({ initialReceipt }: { initialReceipt: Receipt })
     return fields.length > 1 && storedItem?.status !== 'handedOver';
   }
 
+  function findFinalItem(itemIndex: number): Item | undefined {
+    const itemId = form.getValues(`items.${itemIndex}.id`);
+    return getFinalItems(baseReceipt).find(({ id }) => id === itemId);
+  }
+
   function rebaseForm(latestReceipt: Receipt) {
     const values = mergeFormValues(
       convertToValues(baseReceipt),
       form.getValues(),
       convertToValues(latestReceipt),
     );
-    form.reset(values, { keepDefaultValues: true });
+    // Another device may have handed over an item whose description or services were edited here.
+    const finalValues = convertToValues({ ...latestReceipt, items: getFinalItems(latestReceipt) });
+    const items = values.items.map((item) => {
+      const { description, services } = finalValues.items.find(({ id }) => id === item.id) ?? item;
+      return { ...item, description, services };
+    });
+    form.reset({ ...values, items }, { keepDefaultValues: true });
     setBaseReceipt(latestReceipt);
   }
 
@@ -48,6 +60,7 @@ export function EditReceiptForm({ initialReceipt }: { initialReceipt: Receipt })
             itemIndex={itemIndex}
             hasHeading={fields.length > 1}
             savedPhotos={savedPhotos}
+            finalItem={findFinalItem(itemIndex)}
             onRemove={canRemoveItem(itemIndex) ? remove : undefined}
           />
         ))}

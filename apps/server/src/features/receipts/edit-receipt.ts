@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@shoe-repair/contract/api-error';
 import type { ParsedInput } from '@shoe-repair/contract/endpoint';
-import type { Receipt } from '@shoe-repair/contract/receipt';
+import type { Item, Receipt } from '@shoe-repair/contract/receipt';
+import type { ItemInput } from '@shoe-repair/contract/receipt-content';
 import { EDITABLE_FIELDS } from '@shoe-repair/contract/receipt-event';
 import type { editReceiptEndpoint } from '@shoe-repair/contract/receipts';
-import { canChangeItemPrices } from '@shoe-repair/domain/receipt-rules';
+import { canChangeItemPrices, getFinalItems } from '@shoe-repair/domain/receipt-rules';
 import { canEditReceipt } from '@shoe-repair/domain/receipt-status';
 import { calculateRefundDue, calculateTotal } from '@shoe-repair/domain/receipt-totals';
 import { assertPremium } from '../../http/access.ts';
@@ -76,12 +77,30 @@ function assertItemChangeAllowed(
   if (receipt.items.some(({ id, status }) => status === 'handedOver' && !inputIds.has(id))) {
     throw new ApiError('invalidStatus', 'items omits an item with status handedOver');
   }
+  for (const finalItem of getFinalItems(receipt)) {
+    if (items.some((item) => item.id === finalItem.id && !hasSameDetails(finalItem, item))) {
+      throw new ApiError(
+        'invalidStatus',
+        `items changes the description or services of item ${finalItem.id} with status handedOver`,
+      );
+    }
+  }
   if (!canChangeItemPrices(receipt.items, items)) {
     throw new ApiError(
       'priceIncreaseAfterHandover',
       'items raises the price of an item with status handedOver',
     );
   }
+}
+
+function hasSameDetails(storedItem: Item, input: ItemInput): boolean {
+  return (
+    storedItem.description === input.description &&
+    isDeepStrictEqual(
+      storedItem.services.map(({ serviceId }) => serviceId),
+      input.services.map(({ serviceId }) => serviceId),
+    )
+  );
 }
 
 function assertRefundMatches(receipt: Receipt, total: number, refundAmount: number): void {

@@ -63,6 +63,22 @@ test('saves a receipt for a new customer in 4 taps from Home', async ({
   expect(await getTapCount()).toBe(4);
 });
 
+test('typing a deposit scrolls the payment method into view', async ({ page, server, openApp }) => {
+  const owner = await createOwnerWithPrices(server);
+  const { customer } = await createReceipt(owner);
+  await page.setViewportSize({ width: 390, height: 700 });
+  await openApp(owner, `/receipts/new?customerId=${customer.id}&customerName=Elif`);
+  await toggleService(page, 'Half-sole');
+  await page.getByLabel('Paid now').focus();
+  await page.getByLabel('Paid now').evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  const cardOption = page.getByRole('radio', { name: 'Card' });
+  await expect(cardOption).not.toBeInViewport();
+
+  await page.keyboard.type('30');
+
+  await expect(cardOption).toBeInViewport({ ratio: 0.99 });
+});
+
 test('restores the form with its photo after a restart', async ({ page, server, openApp }) => {
   const owner = await createOwnerWithPrices(server);
   await openApp(owner, '/receipts/new');

@@ -35,16 +35,22 @@ function PaymentAmountField() {
     field: { value: isInFull, onChange: setIsInFull },
   } = useController({ control, name: 'payment.isInFull' });
 
+  /** The payment method is the last field, and the footer may hide it. */
+  function revealPaymentMethod(options: { animated: boolean }) {
+    scrollViewRef.current?.scrollToEnd(options);
+  }
+
   function changeAmount(text: string) {
     setIsInFull(false);
     setAmountText(text);
+    // A text input scrolls its caret into view on each edit, which cancels an animated scroll.
+    revealPaymentMethod({ animated: false });
   }
 
   function toggleInFull() {
     setIsInFull(!isInFull);
     setAmountText('');
-    // The payment method is the last field, and the footer may hide it.
-    scrollViewRef.current?.scrollToEnd();
+    revealPaymentMethod({ animated: true });
   }
 
   return (

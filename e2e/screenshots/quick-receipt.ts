@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { listServicesEndpoint } from '@shoe-repair/contract/catalog';
 import { createReceiptEndpoint } from '@shoe-repair/contract/receipts';
@@ -103,6 +104,14 @@ export const scenarios: Scenario[] = [
       await fillForm(context);
       await context.page.reload();
       await context.page.getByRole('checkbox', { name: 'Half-sole', checked: true }).waitFor();
+    },
+  },
+  {
+    name: 'quick-receipt-unsaved-prompt',
+    async run(context) {
+      await fillForm(context);
+      await context.page.goto(`/receipts/new?customerId=${randomUUID()}&customerName=Jonas`);
+      await context.page.getByRole('button', { name: 'Continue that receipt' }).waitFor();
     },
   },
   {

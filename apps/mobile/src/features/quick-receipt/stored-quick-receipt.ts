@@ -1,7 +1,7 @@
 import { idSchema } from '@shoe-repair/contract/field-schemas';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 import { useDependencies } from '../../app-dependencies';
 import { readStoredJson, writeStoredJson } from '../../storage/stored-json';
@@ -31,10 +31,19 @@ export function useStoredQuickReceiptQuery() {
   });
 }
 
+export function useDeleteStoredQuickReceipt(): () => void {
+  const { keyValueStorage } = useDependencies();
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    queryClient.setQueryData(QUERY_KEY, null);
+    void keyValueStorage.removeItem(STORAGE_KEY);
+  }, [queryClient, keyValueStorage]);
+}
+
 /** Stores `form` on every change, and deletes it when the user leaves the screen. */
 export function useQuickReceiptPersistence(form: ReceiptForm, receiptBatch: ReceiptBatch): void {
   const { keyValueStorage } = useDependencies();
-  const queryClient = useQueryClient();
+  const deleteStoredQuickReceipt = useDeleteStoredQuickReceipt();
   const navigation = useNavigation();
 
   useEffect(() => {
@@ -51,11 +60,8 @@ export function useQuickReceiptPersistence(form: ReceiptForm, receiptBatch: Rece
   }, [form, receiptBatch, keyValueStorage]);
 
   useEffect(() => {
-    const unsubscribe = navigation.addListener('removed', () => {
-      queryClient.setQueryData(QUERY_KEY, null);
-      void keyValueStorage.removeItem(STORAGE_KEY);
-    });
+    const unsubscribe = navigation.addListener('removed', deleteStoredQuickReceipt);
     // expo-router emits `removed` after this cleanup has run.
     return () => queueMicrotask(unsubscribe);
-  }, [navigation, queryClient, keyValueStorage]);
+  }, [navigation, deleteStoredQuickReceipt]);
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
+import { formatList } from '../../i18n/format-list';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Footer } from '../../ui/footer';
@@ -52,5 +53,5 @@ export function UnsavedReceiptPrompt({ storedValues, onContinue }: UnsavedReceip
 function summarizeForm({ customer, items }: ReceiptFormValues): string {
   const customerText = customer.mode === 'search' ? customer.query : customer.name;
   const serviceNames = items.flatMap((item) => item.services.map(({ name }) => name));
-  return [customerText, serviceNames.join(', ')].filter(Boolean).join('\n');
+  return [customerText, formatList(serviceNames)].filter(Boolean).join('\n');
 }

@@ -37,6 +37,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[fontStyle, { color: colors[color] }, styles[align], tabular && styles.tabular, style]}
     >

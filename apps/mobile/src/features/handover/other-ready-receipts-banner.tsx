@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { formatList } from '../../i18n/format-list';
 import { Banner } from '../../ui/banner';
 import { useOtherReadyReceiptsQuery } from '../receipts/receipt-queries';
 
@@ -10,9 +11,11 @@ export function OtherReadyReceiptsBanner({ receiptId }: { receiptId: string }) {
   if (receiptCount === 0) {
     return null;
   }
-  const receiptNumbers = receipts
-    .map(({ number, rackLocation }) => (rackLocation ? `${number} (${rackLocation})` : number))
-    .join(', ');
+  const receiptNumbers = formatList(
+    receipts.map(({ number, rackLocation }) =>
+      rackLocation ? `${number} (${rackLocation})` : String(number),
+    ),
+  );
   return (
     <Banner
       icon={ShoppingBag}

@@ -10,6 +10,9 @@ import { runImageTask } from '../../run-image-task.ts';
 const THUMBNAIL_MAX_EDGE_PIXELS = 480;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No upload is decoded twice, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 export interface EncodedPhoto {
   full: Buffer;
   thumbnail: Buffer;

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createOwner } from '../../apps/server/test/support/users.ts';
 import { createTranslator } from '../support/create-translator.ts';
+import { signInWithCode } from '../support/sign-in-with-code.ts';
 import { test } from '../support/test.ts';
 
 const translateToArabic = createTranslator('ar');
@@ -23,7 +24,7 @@ test('acceptance check 12: setting the language to Arabic mirrors the layout', a
   await page.getByRole('button', { name: 'Language: English' }).click();
   await page.getByRole('radio', { name: 'العربية' }).click();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
-  await openApp(owner);
+  await signInWithCode(page, server, owner.email, translateToArabic);
 
   const arabicHomeName = translateToArabic('Home', { context: 'tab' });
   const arabicHomeCenter = await getHorizontalCenter(
